@@ -1,0 +1,171 @@
+import type { EquipmentItem } from '@/domain/equipment';
+
+export const equipmentItems: EquipmentItem[] = [
+  {
+    id: 'knife',
+    name: 'Knife',
+    purpose:
+      'Does most of the work. A sharp one makes thin slices easy and is less likely to slip.',
+    category: 'Cutting',
+    isEssential: true,
+  },
+  {
+    id: 'chopping-board',
+    name: 'Chopping board',
+    purpose: 'Choose a large one and keep it for produce, away from raw meat and fish.',
+    category: 'Cutting',
+    isEssential: true,
+  },
+  {
+    id: 'grater',
+    name: 'Grater',
+    purpose: 'Turns carrots and beetroot tender. The fine side handles ginger and citrus zest.',
+    category: 'Cutting',
+    isEssential: true,
+  },
+  {
+    id: 'peeler',
+    name: 'Peeler',
+    purpose: 'Takes off tough skins and shaves courgettes and carrots into ribbons.',
+    category: 'Cutting',
+    isEssential: true,
+  },
+  {
+    id: 'spiraliser',
+    name: 'Spiraliser',
+    purpose: 'Cuts vegetables into long noodles. A small hand-held one is plenty.',
+    category: 'Cutting',
+    isEssential: false,
+  },
+  {
+    id: 'mandoline',
+    name: 'Mandoline',
+    purpose: 'Slices fennel and radishes paper-thin. Use the hand guard every time.',
+    category: 'Cutting',
+    isEssential: false,
+  },
+  {
+    id: 'blender',
+    name: 'Blender',
+    purpose: 'Makes smoothies, soups and creamy dressings. An ordinary jug blender will do.',
+    category: 'Blending and juicing',
+    isEssential: true,
+  },
+  {
+    id: 'strainer',
+    name: 'Strainer',
+    purpose: 'A fine mesh turns blended produce into juice, and drains soaked nuts and seeds.',
+    category: 'Blending and juicing',
+    isEssential: true,
+  },
+  {
+    id: 'food-processor',
+    name: 'Food processor',
+    purpose: 'Chops without puréeing, for crusts, chunky dips and cauliflower rice.',
+    category: 'Blending and juicing',
+    isEssential: false,
+  },
+  {
+    id: 'juicer',
+    name: 'Juicer',
+    purpose:
+      'Saves time if you juice often. Every juice here also works with a blender and strainer.',
+    category: 'Blending and juicing',
+    isEssential: false,
+  },
+  {
+    id: 'nut-milk-bag',
+    name: 'Nut milk bag',
+    purpose: 'Strains milks and juices more finely than a sieve. Wash and dry it after each use.',
+    category: 'Blending and juicing',
+    isEssential: false,
+  },
+  {
+    id: 'measuring-set',
+    name: 'Measuring cups and spoons',
+    purpose: 'Keep seeds, oils and spices to the recipe, so that a meal is as filling as planned.',
+    category: 'Washing and measuring',
+    isEssential: true,
+  },
+  {
+    id: 'vegetable-brush',
+    name: 'Vegetable brush',
+    purpose: 'Scrubs roots and melon rinds under running water before you cut them.',
+    category: 'Washing and measuring',
+    isEssential: false,
+  },
+  {
+    id: 'salad-spinner',
+    name: 'Salad spinner',
+    purpose: 'Dries washed leaves, so they stay crisp and hold their dressing.',
+    category: 'Washing and measuring',
+    isEssential: false,
+  },
+  {
+    id: 'kitchen-scales',
+    name: 'Kitchen scales',
+    purpose: 'The easiest way to measure leaves, which never fill a cup the same way twice.',
+    category: 'Washing and measuring',
+    isEssential: false,
+  },
+  {
+    id: 'storage-containers',
+    name: 'Lidded jars and boxes',
+    purpose: 'Hold overnight soaks, dressings and chopped vegetables in the fridge.',
+    category: 'Storing and carrying',
+    isEssential: true,
+  },
+  {
+    id: 'fridge-thermometer',
+    name: 'Fridge thermometer',
+    purpose: 'Shows whether your fridge really is at 4 °C (40 °F) or below.',
+    category: 'Storing and carrying',
+    isEssential: false,
+  },
+  {
+    id: 'cool-bag',
+    name: 'Cool bag and ice pack',
+    purpose: 'Keeps a packed lunch cold until you reach a fridge.',
+    category: 'Storing and carrying',
+    isEssential: false,
+  },
+  {
+    id: 'water-bottle',
+    name: 'Water bottle',
+    purpose: 'Keeps plain water within reach. A 500 ml bottle is two glasses in the tracker.',
+    category: 'Storing and carrying',
+    isEssential: false,
+  },
+  {
+    id: 'vitamin-b12',
+    name: 'Vitamin B12 supplement',
+    purpose:
+      'This food supplies no B12. A pharmacist can help you choose a supplement or fortified food.',
+    category: 'Products',
+    isEssential: true,
+  },
+  {
+    id: 'iodised-salt',
+    name: 'Iodised salt',
+    purpose:
+      'A dependable source of iodine. Use it in place of your usual salt, in the same amount.',
+    category: 'Products',
+    isEssential: true,
+  },
+  {
+    id: 'vitamin-d',
+    name: 'Vitamin D supplement',
+    purpose:
+      'This food has almost no vitamin D. Ask a pharmacist whether you need it, and for a vegan kind.',
+    category: 'Products',
+    isEssential: false,
+  },
+  {
+    id: 'fortified-plant-milk',
+    name: 'Fortified plant milk',
+    purpose:
+      'Not raw, but an easy way to add calcium. Check the label for B12, vitamin D and allergens.',
+    category: 'Products',
+    isEssential: false,
+  },
+];
