@@ -1,0 +1,58 @@
+import { getIngredient } from '@/domain/ingredient';
+import { FOOD_LIMITS, SPROUT_INGREDIENT_IDS } from '@/domain/foodSafety';
+import { getUnitFamily, UNITS } from '@/domain/quantity';
+import { FORBIDDEN_FOOD_PATTERN } from '@tests/content/forbiddenFoods';
+import { findDuplicates } from '@tests/content/recipeRules';
+
+import { ingredients, ingredientsById } from '.';
+
+const allNames = ingredients.flatMap(({ name, pluralName, aliases }) => [
+  ...new Set([name, pluralName, ...aliases]),
+]);
+
+describe('the ingredient catalogue', () => {
+  it('has unique ids', () => {
+    expect(findDuplicates(ingredients.map(({ id }) => id))).toEqual([]);
+  });
+
+  it('maps each name and alias to one ingredient', () => {
+    expect(findDuplicates(allNames.map((name) => name.toLowerCase()))).toEqual([]);
+  });
+
+  it('has one unit family for each ingredient', () => {
+    const invalidIngredients = ingredients.filter(
+      ({ gramsPerUnit }) =>
+        new Set(UNITS.filter((unit) => gramsPerUnit[unit]).map(getUnitFamily)).size !== 1,
+    );
+    expect(invalidIngredients).toEqual([]);
+  });
+
+  it('has no forbidden food', () => {
+    expect(allNames.join(', ').match(FORBIDDEN_FOOD_PATTERN)).toBeNull();
+  });
+
+  it('has every ingredient that a safety rule refers to', () => {
+    const referencedIds = [
+      ...SPROUT_INGREDIENT_IDS,
+      ...Object.values(FOOD_LIMITS).flatMap(({ ingredientIds }) => ingredientIds),
+    ];
+    expect(referencedIds.filter((id) => !ingredientsById.has(id))).toEqual([]);
+  });
+
+  it('omits a nutrient that USDA has no value for', () => {
+    expect(getIngredient(ingredientsById, 'chia-seed').nutrientsPer100g).not.toHaveProperty(
+      'sugarG',
+    );
+  });
+
+  it.each([
+    ['banana', 'banana'],
+    ['kiwi', 'kiwifruit'],
+    ['green-apple', 'apple'],
+    ['grapefruit', 'grapefruit'],
+    ['tomato', undefined],
+    ['raisin', undefined],
+  ])('gives %s the fruitKey %s', (id, expectedFruitKey) => {
+    expect(getIngredient(ingredientsById, id).fruitKey).toBe(expectedFruitKey);
+  });
+});

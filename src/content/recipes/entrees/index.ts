@@ -1,0 +1,3 @@
+import type { Recipe } from '@/domain/recipe';
+
+export const entreeRecipes: Recipe[] = [];
