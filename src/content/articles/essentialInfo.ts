@@ -195,7 +195,7 @@ Then eat an ordinary dinner. There is no need for a farewell feast.`,
   {
     id: 'a-slip-resets-nothing',
     title: 'A slip resets nothing',
-    summary: 'Ate something cooked? Tomorrow is still the next day.',
+    summary: 'After a cooked meal, tomorrow is still the next day.',
     body: `Somewhere in four weeks there may be a birthday cake, a delayed train or an evening when only toast will do. That is ordinary life, and your cleanse carries on.
 
 ### Nothing has been undone
