@@ -31,7 +31,7 @@ Go through your favourites in Recipes. Remove any you were only being polite abo
 
 Good intentions rarely survive a late train and an empty fridge, so it helps to have a meal that asks almost nothing of you. Try a whole avocado, some tomatoes, a thick layer of seeds and a pinch of salt, with a banana afterwards.
 
-It need not be pretty. It does need to be big enough, with some fat and protein in it. Fruit alone will have you back in the kitchen within the hour.
+It need not be pretty. It does need to be big enough, with some fat and protein in it. Fruit alone may well have you back in the kitchen within the hour.
 
 ### How it may feel
 
@@ -95,7 +95,7 @@ List three changes that scales cannot show. A new favourite vegetable counts, an
     summary: 'Cooked food is nearly back. Choose something simple to begin with.',
     body: `### What to eat
 
-Today’s menu is raw as usual, and it is time to think about what follows. A good first cooked meal is plain and familiar: vegetable soup, a baked potato, or steamed vegetables with rice.
+Today’s menu is raw as usual, and it is time to think about what follows. A good first cooked meal is plain and familiar: vegetable soup, a baked potato, or steamed vegetables with rice. Keep a salad beside it, so the plate still looks like yours.
 
 Your body has not forgotten how to digest cooked food. Going gradually is about comfort, and about keeping the habits you like. If you would enjoy a few steamed vegetables beside dinner tonight, go ahead.
 
@@ -117,7 +117,7 @@ Decide exactly what your first cooked dinner will be, and write it down.`,
     summary: 'Keep breakfast, warm up dinner, and bring foods back a few at a time.',
     body: `### What to eat
 
-Enjoy today’s meals, and picture each with something cooked beside it. Most salads welcome warm lentils or roast potatoes, and most raw sauces are good on noodles.
+Enjoy today’s meals, and picture each with something cooked beside it. Most salads welcome warm lentils or roast potatoes, and most raw sauces are good on noodles. Nothing you have learned this month needs to be put away.
 
 Here is an easy order for next week:
 

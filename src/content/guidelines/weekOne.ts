@@ -13,7 +13,7 @@ The menus give about 1,600 to 2,200 kcal. If you are tall, heavy or active you w
 
 ### How it may feel
 
-Probably a mixture of keen and slightly lost. Everything takes longer when the kitchen routine is new. If you have a health condition or take regular medicine, read **Who should not start** in Learn before your first meal.
+Probably a mixture of keen and slightly lost. Everything takes longer when the kitchen routine is new, so start on dinner before you are hungry. If you have a health condition or take regular medicine, read **Who should not start** in Learn before your first meal.
 
 ### For tomorrow
 

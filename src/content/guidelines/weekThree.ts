@@ -13,7 +13,7 @@ Stay with produce that is normally eaten raw. Potatoes, aubergine, rhubarb, drie
 
 ### How it may feel
 
-Boredom tends to turn up once the routine stops being difficult. Take it as a sign that you have learned the basics and have some attention to spare.
+Boredom tends to turn up once the routine stops being difficult. Take it as a sign that you have learned the basics and have some attention to spare. One unfamiliar herb can be enough to wake up a whole meal.
 
 ### For tomorrow
 
@@ -79,7 +79,7 @@ If the only real meal on offer is cooked, have it. Vegetables with rice or beans
 
 ### How it may feel
 
-You might worry about being the awkward one. A short, cheerful request is easier for everybody than an explanation. Whatever you order, tomorrow is still the next day of your cleanse.
+You might worry about being the awkward one. A short, cheerful request is easier for everybody than an explanation, and the conversation will soon move on. Whatever you order, tomorrow is still the next day of your cleanse.
 
 ### For tomorrow
 

@@ -14,7 +14,7 @@ This week is about how a raw meal works, so that you can make one without instru
 - **Rich:** avocado, olive oil or a creamy dressing
 - **Crunchy:** seeds or chopped nuts, which also bring protein
 
-A meal that leaves you prowling the kitchen is usually missing the second or third.
+A meal that leaves you prowling the kitchen is usually missing the second or third. Add a sliced pear or half an avocado and see the difference.
 
 ### How it may feel
 
@@ -93,7 +93,7 @@ Your jaw may be asking for a day off. Strip kale from its stalks, slice it into 
 
 ### For tomorrow
 
-Stand tired leaves in cold water for ten minutes, dry them well and return them to the fridge. Throw away any that are slimy.
+Stand tired leaves in cold water for ten minutes, dry them well and return them to the fridge. Most will crisp up again. Throw away any that are slimy or smell sour.
 
 ### One small thing
 
@@ -129,7 +129,7 @@ Walk for ten minutes after a meal and log it as a workout. Short and easy belong
 
 However varied your plate, unfortified plants are not a source of vitamin B12. Spirulina and nori are not dependable either. Take a supplement or use a fortified food, and ask a pharmacist about vitamin D at the same time.
 
-Calcium takes some attention too. Tahini, soaked chia, almonds and kale all contribute. A glass of fortified plant milk is not raw, but it is a sensible addition.
+Calcium takes some attention too. Tahini, soaked chia, almonds and kale all contribute. A glass of fortified plant milk is not raw, but it is a sensible addition. Check the carton, as not every kind has anything added.
 
 ### How it may feel
 

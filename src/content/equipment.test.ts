@@ -1,0 +1,35 @@
+import { RECIPE_EQUIPMENT_IDS } from '@/domain/recipe';
+
+import { equipmentItems } from './equipment';
+
+const equipmentIds = equipmentItems.map((item) => item.id);
+
+describe('equipmentItems', () => {
+  it('has at least 16 items', () => {
+    expect(equipmentItems.length).toBeGreaterThanOrEqual(16);
+  });
+
+  it('has unique ids', () => {
+    expect(equipmentIds).toEqual([...new Set(equipmentIds)]);
+  });
+
+  it.each(RECIPE_EQUIPMENT_IDS)('includes the recipe equipment %s', (equipmentId) => {
+    expect(equipmentIds).toContain(equipmentId);
+  });
+
+  it.each(equipmentItems)('gives $id a name, a purpose and a category', (item) => {
+    expect(item).toMatchObject({
+      name: expect.stringMatching(/\w/),
+      purpose: expect.stringMatching(/\w.*\.$/),
+      category: expect.stringMatching(/\w/),
+    });
+  });
+
+  it.each(['knife', 'blender', 'vitamin-b12', 'iodised-salt'])('marks %s essential', (id) => {
+    expect(equipmentItems).toContainEqual(expect.objectContaining({ id, isEssential: true }));
+  });
+
+  it.each(['juicer', 'food-processor', 'spiraliser', 'mandoline'])('marks %s optional', (id) => {
+    expect(equipmentItems).toContainEqual(expect.objectContaining({ id, isEssential: false }));
+  });
+});
