@@ -1,3 +1,5 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const snackRecipes: Recipe[] = [];
+import { bitesAndBars } from './bitesAndBars';
+
+export const snackRecipes: Recipe[] = [...bitesAndBars];

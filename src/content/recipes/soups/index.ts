@@ -1,3 +1,5 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const soupRecipes: Recipe[] = [];
+import { gazpachos } from './gazpachos';
+
+export const soupRecipes: Recipe[] = [...gazpachos];

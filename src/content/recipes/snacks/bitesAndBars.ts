@@ -1,0 +1,320 @@
+import type { Recipe } from '@/domain/recipe';
+
+export const bitesAndBars: Recipe[] = [
+  {
+    id: 'cacao-date-bites',
+    title: 'Cacao date bites',
+    description:
+      'Dark, fudgy bites with a little crunch and a pinch of salt, made to live in the fridge door.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['sweet', 'chocolate', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'date', amount: 8, unit: 'piece', preparation: 'soft, pitted' },
+      { ingredientId: 'sunflower-seed', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'pumpkin-seed', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'cacao-powder', amount: 4, unit: 'tbsp' },
+      { ingredientId: 'vanilla-extract', amount: 1, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 2, unit: 'pinch' },
+      { ingredientId: 'water', amount: 2, unit: 'tsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Pulse the sunflower seeds and pumpkin seeds in a dry blender until they look like coarse crumbs.',
+        ingredientIds: ['sunflower-seed', 'pumpkin-seed'],
+      },
+      {
+        text: 'Chop the dates finely, then mash them on the board with the flat of the knife until they form a paste.',
+        ingredientIds: ['date'],
+      },
+      {
+        text: 'Knead the paste in a bowl with the seeds, most of the cacao, the vanilla and salt. Add the water by drops until a pinch holds together.',
+        ingredientIds: ['cacao-powder', 'vanilla-extract', 'salt', 'water'],
+      },
+      {
+        text: 'Roll into bite-sized balls and shake them in the remaining cacao until evenly dusted.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 14 days in a sealed tub in the fridge.',
+    illustration: {
+      form: 'balls',
+      baseIngredientIds: ['cacao-powder', 'date'],
+      toppingIngredientIds: ['sunflower-seed', 'pumpkin-seed'],
+    },
+  },
+  {
+    id: 'carrot-cake-bites',
+    title: 'Carrot cake bites',
+    description: 'All the spice, raisins and walnuts of carrot cake, rolled in a coat of coconut.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 15,
+    servings: 4,
+    equipmentIds: ['knife', 'grater', 'food-processor'],
+    tags: ['sweet', 'spiced', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'oat', amount: 1, unit: 'cup' },
+      { ingredientId: 'walnut', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'date', amount: 5, unit: 'piece', preparation: 'soft, pitted' },
+      { ingredientId: 'carrot', amount: 2, unit: 'piece' },
+      { ingredientId: 'cinnamon', amount: 0.75, unit: 'tsp' },
+      { ingredientId: 'nutmeg', amount: 2, unit: 'pinch' },
+      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
+      { ingredientId: 'raisin', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'shredded-coconut', amount: 3, unit: 'tbsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Finely grate the carrots and squeeze them in your fist until they stop dripping.',
+        ingredientIds: ['carrot'],
+      },
+      {
+        text: 'Grind the oats, walnuts, cinnamon, nutmeg and salt in a food processor to a coarse meal.',
+        ingredientIds: ['oat', 'walnut', 'cinnamon', 'nutmeg', 'salt'],
+      },
+      {
+        text: 'Add the dates and carrot and process until the mixture clumps, then pulse in the raisins.',
+        ingredientIds: ['date', 'raisin'],
+      },
+      {
+        text: 'Shape into bite-sized balls with damp hands and roll them in the coconut until covered.',
+        ingredientIds: ['shredded-coconut'],
+      },
+    ],
+    storageNote: 'Keeps for 3 days in a sealed tub in the fridge.',
+    illustration: {
+      form: 'balls',
+      baseIngredientIds: ['carrot', 'oat'],
+      toppingIngredientIds: ['shredded-coconut', 'raisin'],
+    },
+  },
+  {
+    id: 'lemon-poppy-seed-truffles',
+    title: 'Lemon poppy seed truffles',
+    description: 'Pale, buttery cashew truffles with plenty of lemon and a crackle of poppy seeds.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'grater', 'food-processor'],
+    tags: ['sweet', 'citrus', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'cashew', amount: 0.75, unit: 'cup' },
+      { ingredientId: 'oat', amount: 0.75, unit: 'cup' },
+      { ingredientId: 'lemon', amount: 1, unit: 'piece', preparation: 'zested and juiced' },
+      { ingredientId: 'maple-syrup', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
+      { ingredientId: 'poppy-seed', amount: 3, unit: 'tbsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Grind the cashews, oats and salt in a food processor for 40 seconds, until floury but not oily.',
+        ingredientIds: ['cashew', 'oat', 'salt'],
+      },
+      {
+        text: 'Add the maple syrup, all the lemon zest and half its juice. Pulse, adding more juice only until a soft dough gathers.',
+        ingredientIds: ['maple-syrup', 'lemon'],
+      },
+      {
+        text: 'Roll into bite-sized balls, then press them into the poppy seeds until speckled all over.',
+        ingredientIds: ['poppy-seed'],
+      },
+    ],
+    storageNote: 'Keeps for 3 days in a sealed tub in the fridge, and firms up as it chills.',
+    illustration: {
+      form: 'balls',
+      baseIngredientIds: ['cashew', 'oat'],
+      toppingIngredientIds: ['poppy-seed'],
+    },
+  },
+  {
+    id: 'fig-and-sesame-ladoos',
+    title: 'Fig and sesame ladoos',
+    description:
+      'Chewy cardamom sweets after the sesame ladoos of winter festivals, sweetened only with dried fruit.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['sweet', 'indian', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'sesame-seed', amount: 0.5, unit: 'cup', preparation: 'unhulled' },
+      { ingredientId: 'dried-fig', amount: 1, unit: 'cup', preparation: 'soft, stalks removed' },
+      { ingredientId: 'date', amount: 3, unit: 'piece', preparation: 'pitted' },
+      { ingredientId: 'tahini', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'cardamom', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Put a quarter of the sesame seeds on a plate. Pulse the rest in a dry blender until about half are broken.',
+        ingredientIds: ['sesame-seed'],
+      },
+      {
+        text: 'Chop the dried figs and dates together until they turn into a sticky mass on the board.',
+        ingredientIds: ['dried-fig', 'date'],
+      },
+      {
+        text: 'Knead the fruit with the crushed seeds, tahini, cardamom and salt until no dry patches remain.',
+        ingredientIds: ['tahini', 'cardamom', 'salt'],
+      },
+      {
+        text: 'Squeeze firmly into bite-sized balls and roll them across the plate to coat.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 14 days in a sealed tub in the fridge.',
+    illustration: {
+      form: 'balls',
+      baseIngredientIds: ['dried-fig', 'date'],
+      toppingIngredientIds: ['sesame-seed'],
+    },
+  },
+  {
+    id: 'apricot-and-ginger-seed-bars',
+    title: 'Apricot and ginger seed bars',
+    description: 'Tangy, chewy bars with a warm hum of ginger, sturdy enough for a coat pocket.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['sweet', 'portable', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'dried-apricot', amount: 1.5, unit: 'cup', preparation: 'soft' },
+      { ingredientId: 'pumpkin-seed', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'hemp-seed', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'ground-ginger', amount: 1, unit: 'tsp' },
+      { ingredientId: 'maple-syrup', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Grind half the pumpkin seeds in a dry blender until fine, and tip them into a bowl.',
+        ingredientIds: ['pumpkin-seed'],
+      },
+      {
+        text: 'Chop the dried apricots roughly, then pulse them a handful at a time until minced and sticky.',
+        ingredientIds: ['dried-apricot'],
+      },
+      {
+        text: 'Knead the fruit into the ground seeds with the whole ones, the hemp seeds, ground ginger, maple syrup and salt, until it holds in one lump.',
+        ingredientIds: ['hemp-seed', 'ground-ginger', 'maple-syrup', 'salt'],
+      },
+      {
+        text: 'Press hard between sheets of parchment into a slab 2 cm thick, square the edges and cut into bars.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 14 days in the fridge, wrapped in parchment.',
+    illustration: {
+      form: 'bars',
+      baseIngredientIds: ['dried-apricot'],
+      toppingIngredientIds: ['pumpkin-seed', 'hemp-seed'],
+    },
+  },
+  {
+    id: 'walnut-and-prune-brownies',
+    title: 'Walnut and prune brownies',
+    description:
+      'Prunes keep these dense brownies moist and give the cacao a deep, almost boozy edge.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'food-processor'],
+    tags: ['sweet', 'chocolate', 'make-ahead'],
+    ingredients: [
+      { ingredientId: 'walnut', amount: 0.75, unit: 'cup' },
+      { ingredientId: 'oat', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'cacao-powder', amount: 5, unit: 'tbsp' },
+      { ingredientId: 'salt', amount: 2, unit: 'pinch' },
+      { ingredientId: 'prune', amount: 12, unit: 'piece', preparation: 'soft, pitted' },
+      { ingredientId: 'date', amount: 3, unit: 'piece', preparation: 'pitted' },
+      { ingredientId: 'vanilla-extract', amount: 1, unit: 'tsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Break a small handful of the walnuts for the top. Process the rest with the oats, cacao and salt to fine crumbs.',
+        ingredientIds: ['walnut', 'oat', 'cacao-powder', 'salt'],
+      },
+      {
+        text: 'With the motor running, drop in the prunes, dates and vanilla. Stop as soon as the dough rolls into a ball.',
+        ingredientIds: ['prune', 'date', 'vanilla-extract'],
+      },
+      {
+        text: 'Press into a small lined tub, about 2 cm deep, and push the broken walnuts into the surface.',
+        ingredientIds: [],
+      },
+      {
+        text: 'Lift out and cut into squares, wiping the knife between cuts for clean edges.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 10 days in a sealed tub in the fridge.',
+    illustration: {
+      form: 'bars',
+      baseIngredientIds: ['cacao-powder', 'prune'],
+      toppingIngredientIds: ['walnut'],
+    },
+  },
+  {
+    id: 'raisin-and-cinnamon-flapjacks',
+    title: 'Raisin and cinnamon flapjacks',
+    description:
+      'Soft, oaty squares held together by a toffee-like paste of dates and almond butter.',
+    category: 'snack',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 4,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['sweet', 'british', 'portable'],
+    ingredients: [
+      { ingredientId: 'oat', amount: 1.5, unit: 'cup' },
+      { ingredientId: 'date', amount: 4, unit: 'piece', preparation: 'soft, pitted' },
+      { ingredientId: 'almond-butter', amount: 4, unit: 'tbsp' },
+      { ingredientId: 'maple-syrup', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'cinnamon', amount: 0.75, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 2, unit: 'pinch' },
+      { ingredientId: 'raisin', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'flaxseed', amount: 2, unit: 'tbsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Blend a third of the oats to a powder and mix with the whole flakes, flaxseed and raisins.',
+        ingredientIds: ['oat', 'flaxseed', 'raisin'],
+      },
+      {
+        text: 'Chop the dates and mash them with the almond butter, maple syrup, water, cinnamon and salt until the paste looks like toffee.',
+        ingredientIds: ['date', 'almond-butter', 'maple-syrup', 'water', 'cinnamon', 'salt'],
+      },
+      {
+        text: 'Work the dry mixture into the paste with your hands until every flake is sticky.',
+        ingredientIds: [],
+      },
+      {
+        text: 'Pack into a small lined tub, pressing with the base of a glass until solid, then cut into squares.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 7 days in a sealed tub in the fridge.',
+    illustration: {
+      form: 'bars',
+      baseIngredientIds: ['oat', 'date'],
+      toppingIngredientIds: ['raisin', 'oat'],
+    },
+  },
+];

@@ -1,0 +1,385 @@
+import type { Recipe } from '@/domain/recipe';
+
+export const gazpachos: Recipe[] = [
+  {
+    id: 'garden-gazpacho',
+    title: 'Garden gazpacho',
+    description:
+      'Ripe tomatoes and pepper blended silky with seeds, then piled with enough sweet, crunchy vegetables to make a meal.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 15,
+    servings: 1,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['spanish', 'summer', 'fresh'],
+    ingredients: [
+      { ingredientId: 'tomato', amount: 3, unit: 'piece', preparation: 'very ripe' },
+      { ingredientId: 'red-bell-pepper', amount: 1, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'cucumber', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'corn-cob', amount: 1, unit: 'piece' },
+      { ingredientId: 'sunflower-seed', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'red-wine-vinegar', amount: 2, unit: 'tsp' },
+      { ingredientId: 'cumin', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'olive-oil', amount: 1, unit: 'tsp' },
+      { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'basil', amount: 2, unit: 'tbsp', preparation: 'torn' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Finely dice a quarter of the bell pepper and of the cucumber, and slice the kernels off the corn. Set these aside for the top.',
+        ingredientIds: ['red-bell-pepper', 'cucumber', 'corn-cob'],
+      },
+      {
+        text: 'Roughly chop the tomatoes with the remaining pepper and cucumber. Toss with the salt and leave for 5 minutes, until the juices run.',
+        ingredientIds: ['tomato', 'salt'],
+      },
+      {
+        text: 'Blend the chopped vegetables and their juices with the sunflower seeds, garlic, vinegar and cumin for 90 seconds, until pale and smooth.',
+        ingredientIds: ['sunflower-seed', 'garlic-clove', 'red-wine-vinegar', 'cumin'],
+      },
+      {
+        text: 'Pour into a cold bowl, heap the reserved vegetables in the middle and finish with the pumpkin seeds, basil and olive oil.',
+        ingredientIds: ['pumpkin-seed', 'basil', 'olive-oil'],
+      },
+    ],
+    storageNote: 'Keeps for 2 days in the fridge, with the toppings in a separate tub.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['tomato', 'red-bell-pepper'],
+      toppingIngredientIds: ['cucumber', 'corn-cob', 'pumpkin-seed', 'basil'],
+    },
+  },
+  {
+    id: 'salmorejo-with-olives',
+    title: 'Salmorejo with olives',
+    description:
+      'The thick, coral-coloured tomato soup of Córdoba, with oats and almonds standing in for the bread.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 10,
+    servings: 1,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['spanish', 'creamy', 'summer'],
+    ingredients: [
+      { ingredientId: 'tomato', amount: 4, unit: 'piece', preparation: 'very ripe, quartered' },
+      { ingredientId: 'oat', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'almond', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'red-wine-vinegar', amount: 2, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
+      { ingredientId: 'olive-oil', amount: 2, unit: 'tsp' },
+      { ingredientId: 'green-olive', amount: 5, unit: 'piece', preparation: 'pitted' },
+      { ingredientId: 'smoked-paprika', amount: 2, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Blend the tomatoes to a juice, stir in the oats and leave for 5 minutes, until the flakes have swollen.',
+        ingredientIds: ['tomato', 'oat'],
+      },
+      {
+        text: 'Add most of the almonds with the garlic, vinegar, salt and half the olive oil. Blend for 2 minutes, until thick enough to hold a trail from the spoon.',
+        ingredientIds: ['almond', 'garlic-clove', 'red-wine-vinegar', 'salt', 'olive-oil'],
+      },
+      {
+        text: 'Chop the green olives and the remaining almonds together into coarse crumbs.',
+        ingredientIds: ['green-olive'],
+      },
+      {
+        text: 'Spoon into a shallow bowl, scatter with the crumbs and finish with the smoked paprika and the rest of the oil.',
+        ingredientIds: ['smoked-paprika'],
+      },
+    ],
+    storageNote: 'Keeps for 2 days in the fridge; loosen it with a splash of water.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['tomato', 'almond'],
+      toppingIngredientIds: ['green-olive', 'almond'],
+    },
+  },
+  {
+    id: 'ajo-blanco-with-grapes',
+    title: 'Ajo blanco with grapes',
+    description:
+      "Málaga's white almond and garlic soup, sharpened with vinegar and dotted with cold, sweet grapes.",
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 10,
+    servings: 1,
+    equipmentIds: ['knife', 'strainer', 'blender'],
+    tags: ['spanish', 'creamy', 'elegant'],
+    ingredients: [
+      { ingredientId: 'almond', amount: 1 / 3, unit: 'cup', preparation: 'blanched' },
+      { ingredientId: 'oat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'cucumber', amount: 0.5, unit: 'piece', preparation: 'peeled' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'water', amount: 0.75, unit: 'cup', preparation: 'very cold' },
+      { ingredientId: 'red-wine-vinegar', amount: 2, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'grape', amount: 1, unit: 'cup' },
+      { ingredientId: 'olive-oil', amount: 0.5, unit: 'tsp' },
+    ],
+    advancePreparations: [
+      {
+        ingredientId: 'almond',
+        method: 'soak',
+        instruction: 'Cover the almonds with cold water and soak them in the fridge overnight.',
+        leadMinutes: 480,
+      },
+    ],
+    steps: [
+      {
+        text: 'Drain and rinse the soaked almonds. Slice a few for the top and put the rest in the blender.',
+        ingredientIds: ['almond'],
+      },
+      {
+        text: 'Add the oats, cucumber, garlic and water, and blend for 2 minutes, until a drop feels smooth between your fingers.',
+        ingredientIds: ['oat', 'cucumber', 'garlic-clove', 'water'],
+      },
+      {
+        text: 'Blend in the vinegar and salt. The soup should pour like single cream and taste gently sharp.',
+        ingredientIds: ['red-wine-vinegar', 'salt'],
+      },
+      {
+        text: 'Halve the grapes into a bowl, pour the soup around them and finish with the sliced almonds and drops of olive oil.',
+        ingredientIds: ['grape', 'olive-oil'],
+      },
+    ],
+    storageNote: 'Keeps for 2 days in the fridge; stir well and add the grapes as you serve.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['almond'],
+      toppingIngredientIds: ['grape', 'almond'],
+    },
+  },
+  {
+    id: 'green-gazpacho-with-pepitas',
+    title: 'Green gazpacho with pepitas',
+    description:
+      'A lively green soup of cucumber, honeydew and cilantro, with pumpkin seeds for body and a prickle of jalapeño.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 10,
+    servings: 1,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['mexican', 'herby', 'summer'],
+    ingredients: [
+      { ingredientId: 'pumpkin-seed', amount: 1 / 3, unit: 'cup' },
+      {
+        ingredientId: 'honeydew-melon',
+        amount: 1 / 3,
+        unit: 'piece',
+        preparation: 'peeled and deseeded',
+      },
+      { ingredientId: 'cucumber', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'green-bell-pepper', amount: 0.5, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'jalapeno', amount: 0.5, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'spring-onion', amount: 1, unit: 'piece' },
+      { ingredientId: 'cilantro', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'lime', amount: 1, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'avocado', amount: 0.25, unit: 'piece' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Grind most of the pumpkin seeds in a dry blender for 15 seconds, until sandy.',
+        ingredientIds: ['pumpkin-seed'],
+      },
+      {
+        text: 'Dice a handful of the honeydew for the top. Chop the rest into the blender with the cucumber, bell pepper, jalapeño and spring onion.',
+        ingredientIds: [
+          'honeydew-melon',
+          'cucumber',
+          'green-bell-pepper',
+          'jalapeno',
+          'spring-onion',
+        ],
+      },
+      {
+        text: 'Add the cilantro, lime juice and salt, and blend for 1 minute, until evenly green and smooth.',
+        ingredientIds: ['cilantro', 'lime', 'salt'],
+      },
+      {
+        text: 'Pour into a bowl. Dice the avocado over it and add the reserved melon and seeds.',
+        ingredientIds: ['avocado'],
+      },
+    ],
+    storageNote: 'Keeps for 24 hours in the fridge; cut the avocado just before eating.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['cucumber', 'cilantro', 'honeydew-melon'],
+      toppingIngredientIds: ['honeydew-melon', 'avocado', 'pumpkin-seed'],
+    },
+  },
+  {
+    id: 'cream-of-tomato-and-basil-soup',
+    title: 'Cream of tomato and basil soup',
+    description:
+      'A mellow, deeply savoury tomato soup with nutty buckwheat where the rice would be.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 10,
+    servings: 1,
+    equipmentIds: ['knife', 'strainer', 'blender'],
+    tags: ['italian', 'creamy', 'comforting'],
+    ingredients: [
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      {
+        ingredientId: 'sun-dried-tomato',
+        amount: 3,
+        unit: 'tbsp',
+        preparation: 'dry-packed, snipped',
+      },
+      { ingredientId: 'water', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'tomato', amount: 3, unit: 'piece', preparation: 'ripe, quartered' },
+      { ingredientId: 'hemp-seed', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'date', amount: 0.5, unit: 'piece', preparation: 'pitted' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'balsamic-vinegar', amount: 1, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'basil', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
+    ],
+    advancePreparations: [
+      {
+        ingredientId: 'buckwheat',
+        method: 'soak',
+        instruction:
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
+        leadMinutes: 480,
+      },
+    ],
+    steps: [
+      {
+        text: 'Put the sun-dried tomatoes and water in the blender and leave for 5 minutes, until pliable.',
+        ingredientIds: ['sun-dried-tomato', 'water'],
+      },
+      {
+        text: 'Meanwhile, rinse the soaked buckwheat in a sieve until it no longer feels slippery.',
+        ingredientIds: ['buckwheat'],
+      },
+      {
+        text: 'Add the fresh tomatoes, hemp seeds, date, garlic, vinegar and salt to the blender. Blend for 90 seconds, until velvety.',
+        ingredientIds: ['tomato', 'hemp-seed', 'date', 'garlic-clove', 'balsamic-vinegar', 'salt'],
+      },
+      {
+        text: 'Pulse in most of the basil, just until the soup is flecked with green.',
+        ingredientIds: ['basil'],
+      },
+      {
+        text: 'Pour over the buckwheat, stir, and top with the remaining basil and the black pepper.',
+        ingredientIds: ['black-pepper'],
+      },
+    ],
+    storageNote: 'Keeps for 2 days in the fridge, with the buckwheat in a separate tub.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['tomato', 'sun-dried-tomato'],
+      toppingIngredientIds: ['buckwheat', 'basil'],
+    },
+  },
+  {
+    id: 'watermelon-gazpacho',
+    title: 'Watermelon gazpacho',
+    description:
+      'Sweet watermelon and tomato with a little chilli, set off by salty black olives and mint.',
+    category: 'soup',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 2,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['spanish', 'summer', 'light'],
+    ingredients: [
+      {
+        ingredientId: 'watermelon',
+        amount: 4,
+        unit: 'cup',
+        preparation: 'cold, cubed and deseeded',
+      },
+      { ingredientId: 'tomato', amount: 2, unit: 'piece' },
+      { ingredientId: 'cucumber', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'red-chilli', amount: 0.5, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'red-wine-vinegar', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'olive-oil', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'black-olive', amount: 2, unit: 'tbsp', preparation: 'pitted and sliced' },
+      { ingredientId: 'mint', amount: 2, unit: 'tbsp', preparation: 'shredded' },
+      { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Cut a handful of the watermelon and half the cucumber into small dice and set aside.',
+        ingredientIds: ['watermelon', 'cucumber'],
+      },
+      {
+        text: 'Blend the remaining melon and cucumber with the tomatoes, chilli, vinegar, olive oil and salt for 45 seconds, until smooth.',
+        ingredientIds: ['tomato', 'red-chilli', 'red-wine-vinegar', 'olive-oil', 'salt'],
+      },
+      { text: 'Let the foam settle for 2 minutes, then pour into cold bowls.', ingredientIds: [] },
+      {
+        text: 'Top with the reserved dice, black olives, mint and pumpkin seeds.',
+        ingredientIds: ['black-olive', 'mint', 'pumpkin-seed'],
+      },
+    ],
+    storageNote: 'Keeps for 24 hours in the fridge; stir before serving, as it separates.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['watermelon', 'tomato'],
+      toppingIngredientIds: ['cucumber', 'black-olive', 'mint', 'pumpkin-seed'],
+    },
+  },
+  {
+    id: 'golden-peach-gazpacho',
+    title: 'Golden peach gazpacho',
+    description:
+      'Peaches and yellow pepper make a sunny, sweet-sharp soup for the hottest afternoons.',
+    category: 'soup',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 2,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['summer', 'fruity', 'light'],
+    ingredients: [
+      { ingredientId: 'peach', amount: 4, unit: 'piece', preparation: 'ripe, stoned' },
+      { ingredientId: 'yellow-bell-pepper', amount: 1, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'shallot', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'cider-vinegar', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'olive-oil', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 0.5, unit: 'cup', preparation: 'very cold' },
+      { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
+      { ingredientId: 'cherry-tomato', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'pistachio', amount: 3, unit: 'tbsp', preparation: 'chopped' },
+      { ingredientId: 'basil', amount: 2, unit: 'tbsp', preparation: 'small leaves' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Slice the shallot into the vinegar and leave for 5 minutes, until it loses its sting.',
+        ingredientIds: ['shallot', 'cider-vinegar'],
+      },
+      {
+        text: 'Set aside a few slices of peach. Chop the rest into the blender with the bell pepper.',
+        ingredientIds: ['peach', 'yellow-bell-pepper'],
+      },
+      {
+        text: 'Add the shallot and its vinegar, the olive oil, water and salt, and blend for 1 minute, until glossy with no flecks of skin.',
+        ingredientIds: ['olive-oil', 'water', 'salt'],
+      },
+      {
+        text: 'Quarter the cherry tomatoes. Pour the soup into bowls and top with them, the peach slices, pistachios and basil.',
+        ingredientIds: ['cherry-tomato', 'pistachio', 'basil'],
+      },
+    ],
+    storageNote: 'Keeps for 24 hours in the fridge, tightly covered so that it stays golden.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['peach', 'yellow-bell-pepper'],
+      toppingIngredientIds: ['cherry-tomato', 'peach', 'pistachio', 'basil'],
+    },
+  },
+];
