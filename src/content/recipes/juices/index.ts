@@ -1,3 +1,5 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const juiceRecipes: Recipe[] = [];
+import { rootJuiceRecipes } from './rootJuices';
+
+export const juiceRecipes: Recipe[] = [...rootJuiceRecipes];

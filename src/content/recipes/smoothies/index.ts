@@ -1,3 +1,5 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const smoothieRecipes: Recipe[] = [];
+import { orchardBowlRecipes } from './orchardBowls';
+
+export const smoothieRecipes: Recipe[] = [...orchardBowlRecipes];
