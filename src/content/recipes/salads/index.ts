@@ -1,3 +1,5 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const saladRecipes: Recipe[] = [];
+import { slawRecipes } from './slaws';
+
+export const saladRecipes: Recipe[] = [...slawRecipes];
