@@ -1,5 +1,17 @@
 import type { Recipe } from '@/domain/recipe';
 
+import { buckwheatSaladRecipes } from './buckwheatSalads';
+import { choppedSaladRecipes } from './choppedSalads';
+import { fruitSaladRecipes } from './fruitSalads';
+import { leafSaladRecipes } from './leafSalads';
+import { noodleAndPlatterSaladRecipes } from './noodleAndPlatterSalads';
 import { slawRecipes } from './slaws';
 
-export const saladRecipes: Recipe[] = [...slawRecipes];
+export const saladRecipes: Recipe[] = [
+  ...buckwheatSaladRecipes,
+  ...choppedSaladRecipes,
+  ...fruitSaladRecipes,
+  ...leafSaladRecipes,
+  ...noodleAndPlatterSaladRecipes,
+  ...slawRecipes,
+];

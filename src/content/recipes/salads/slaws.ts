@@ -98,7 +98,7 @@ export const slawRecipes: Recipe[] = [
     advancePreparations: [],
     steps: [
       {
-        text: 'Whisk the tahini, tamari, rice vinegar, maple syrup and ginger in a large bowl. Squeeze in the juice of half a tangerine and whisk until the dressing runs off the spoon.',
+        text: 'Whisk the tahini, tamari, rice vinegar, maple syrup and ginger in a large bowl. Peel the tangerines, squeeze in the juice of a few segments and whisk until the dressing runs off the spoon.',
         ingredientIds: ['tahini', 'tamari', 'rice-vinegar', 'maple-syrup', 'ginger', 'tangerine'],
       },
       {
@@ -106,7 +106,7 @@ export const slawRecipes: Recipe[] = [
         ingredientIds: ['napa-cabbage', 'bok-choy', 'carrot', 'spring-onion'],
       },
       {
-        text: 'Peel the remaining tangerine, cut the segments in half so that their juice runs, and fold them in.',
+        text: 'Cut the remaining tangerine segments in half so that their juice runs, and fold them in.',
         ingredientIds: [],
       },
       {
