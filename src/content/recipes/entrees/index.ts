@@ -1,3 +1,6 @@
 import type { Recipe } from '@/domain/recipe';
 
-export const entreeRecipes: Recipe[] = [];
+import { buckwheatBreakfastRecipes } from './buckwheatBreakfasts';
+import { chiaAndOatRecipes } from './chiaAndOats';
+
+export const entreeRecipes: Recipe[] = [...chiaAndOatRecipes, ...buckwheatBreakfastRecipes];
