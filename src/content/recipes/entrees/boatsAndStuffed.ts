@@ -74,66 +74,6 @@ export const boatAndStuffedRecipes: Recipe[] = [
     },
   },
   {
-    id: 'pear-walnut-endive-boats',
-    title: 'Pear and walnut endive boats',
-    description:
-      'Bitter endive leaves filled with pear, grapes and walnuts in a creamy mustard dressing.',
-    category: 'entree',
-    slots: ['lunch'],
-    prepMinutes: 15,
-    servings: 1,
-    equipmentIds: ['knife'],
-    tags: ['french', 'autumn', 'hand-held'],
-    ingredients: [
-      { ingredientId: 'tahini', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'dijon-mustard', amount: 2, unit: 'tsp' },
-      { ingredientId: 'cider-vinegar', amount: 2, unit: 'tsp' },
-      { ingredientId: 'water', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'salt', amount: 1, unit: 'pinch' },
-      { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
-      { ingredientId: 'pear', amount: 1, unit: 'piece', preparation: 'cored' },
-      { ingredientId: 'grape', amount: 1 / 2, unit: 'cup' },
-      { ingredientId: 'dried-fig', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'walnut', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'hemp-seed', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'endive', amount: 2, unit: 'piece' },
-      { ingredientId: 'watercress', amount: 1, unit: 'cup' },
-      { ingredientId: 'chive', amount: 1, unit: 'tbsp', preparation: 'snipped' },
-    ],
-    advancePreparations: [],
-    steps: [
-      {
-        text: 'Whisk the tahini, mustard, vinegar, water, salt and black pepper until the dressing coats the back of a spoon.',
-        ingredientIds: [
-          'tahini',
-          'dijon-mustard',
-          'cider-vinegar',
-          'water',
-          'salt',
-          'black-pepper',
-        ],
-      },
-      {
-        text: 'Trim the endive and pull off the large leaves. Slice the small hearts thinly.',
-        ingredientIds: ['endive'],
-      },
-      {
-        text: 'Dice the pear, quarter the grapes and chop the dried figs. Fold into the dressing with the sliced hearts and hemp seeds straight away, before the pear browns.',
-        ingredientIds: ['pear', 'grape', 'dried-fig', 'hemp-seed'],
-      },
-      {
-        text: 'Line each leaf with a sprig of watercress, heap in the filling and finish with the chives and crumbled walnuts.',
-        ingredientIds: ['watercress', 'chive', 'walnut'],
-      },
-    ],
-    storageNote: 'The filling keeps for 24 hours in the fridge. Fill the leaves as you eat.',
-    illustration: {
-      form: 'boats',
-      baseIngredientIds: ['endive'],
-      toppingIngredientIds: ['pear', 'grape', 'walnut', 'watercress'],
-    },
-  },
-  {
     id: 'bhel-puri-lettuce-boats',
     title: 'Bhel puri lettuce boats',
     description:
@@ -172,7 +112,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
     ],
     steps: [
       {
-        text: 'Blend the dates, most of the lime juice, the cumin, ground ginger and water to a smooth, sweet and sour chutney.',
+        text: 'Blend the dates, most of the lime juice, the cumin, ground ginger and water to a smooth, sweet and sour chutney, scraping down the jug as needed.',
         ingredientIds: ['date', 'lime', 'cumin', 'ground-ginger', 'water'],
       },
       {

@@ -290,7 +290,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'sunflower-seed',
         method: 'soak',
         instruction:
-          'In a separate jar, cover the sunflower seeds with cold water and soak overnight in the fridge.',
+          'Cover the sunflower seeds for the soured cream with cold water in their own jar and soak overnight in the fridge.',
         leadMinutes: 480,
       },
     ],
@@ -438,7 +438,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'cashew',
         method: 'soak',
         instruction:
-          'In a separate jar, cover the cashews with cold water and soak in the fridge for at least 2 hours, or overnight.',
+          'Cover the cashews for the risotto with cold water in their own jar and soak in the fridge for at least 2 hours, or overnight.',
         leadMinutes: 120,
       },
     ],

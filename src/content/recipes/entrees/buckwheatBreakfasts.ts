@@ -164,7 +164,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientIds: ['passion-fruit'],
       },
     ],
-    storageNote: 'Eat straight away, because kiwi turns the cream bitter as it stands.',
+    storageNote: 'Eat straight away, while the buckwheat still has some bite.',
     illustration: {
       form: 'pudding-jar',
       baseIngredientIds: ['hemp-seed', 'banana', 'buckwheat'],
@@ -203,7 +203,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'sunflower-seed',
         method: 'soak',
         instruction:
-          'In a separate jar, cover the sunflower seeds with cold water and soak overnight in the fridge.',
+          'Cover the sunflower seeds for the cereal milk with cold water in their own jar and soak overnight in the fridge.',
         leadMinutes: 480,
       },
     ],

@@ -20,8 +20,8 @@ export const noodleRecipes: Recipe[] = [
       { ingredientId: 'garlic-clove', amount: 1 / 2, unit: 'piece' },
       { ingredientId: 'lemon', amount: 1 / 2, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'olive-oil', amount: 2, unit: 'tsp' },
-      { ingredientId: 'water', amount: 3, unit: 'tbsp' },
-      { ingredientId: 'corn-cob', amount: 1.5, unit: 'piece' },
+      { ingredientId: 'water', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'corn-cob', amount: 2, unit: 'piece' },
       { ingredientId: 'cherry-tomato', amount: 1, unit: 'cup', preparation: 'halved' },
       { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
     ],
@@ -194,7 +194,7 @@ export const noodleRecipes: Recipe[] = [
       { ingredientId: 'red-wine-vinegar', amount: 1, unit: 'tsp' },
       { ingredientId: 'black-olive', amount: 2, unit: 'tbsp', preparation: 'sliced' },
       { ingredientId: 'caper', amount: 2, unit: 'tsp', preparation: 'rinsed' },
-      { ingredientId: 'raisin', amount: 1 / 4, unit: 'cup' },
+      { ingredientId: 'raisin', amount: 3, unit: 'tbsp' },
       { ingredientId: 'sunflower-seed', amount: 2, unit: 'tbsp' },
       { ingredientId: 'pumpkin-seed', amount: 3, unit: 'tbsp' },
       { ingredientId: 'parsley', amount: 2, unit: 'tbsp' },
@@ -307,7 +307,7 @@ export const noodleRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'daikon', amount: 150, unit: 'g', preparation: 'peeled' },
       { ingredientId: 'carrot', amount: 2, unit: 'piece' },
-      { ingredientId: 'salt', amount: 1 / 4, unit: 'tsp' },
+      { ingredientId: 'salt', amount: 3, unit: 'pinch' },
       { ingredientId: 'cashew', amount: 1 / 4, unit: 'cup' },
       { ingredientId: 'coconut-milk', amount: 3, unit: 'tbsp' },
       {
@@ -325,7 +325,7 @@ export const noodleRecipes: Recipe[] = [
       { ingredientId: 'mango', amount: 1 / 2, unit: 'piece', preparation: 'peeled and stoned' },
       { ingredientId: 'bok-choy', amount: 1, unit: 'cup', preparation: 'thinly sliced' },
       { ingredientId: 'mint', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'pumpkin-seed', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
     ],
     advancePreparations: [],
     steps: [

@@ -41,7 +41,7 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientId: 'sun-dried-tomato',
         method: 'soak',
         instruction:
-          'In a separate bowl, cover the sun-dried tomatoes with cold water and soak in the fridge for at least 1 hour, or overnight.',
+          'Cover the sun-dried tomatoes for the lasagne with cold water in their own bowl and soak in the fridge for at least 1 hour, or overnight.',
         leadMinutes: 60,
       },
     ],
@@ -111,15 +111,15 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientIds: ['avocado', 'hemp-seed', 'papaya'],
       },
       {
-        text: 'Drain the ceviche, saving its marinade, and stir in the cilantro.',
+        text: 'Drain the ceviche, saving its marinade, and stir in the cilantro. Fold half into the avocado to make a mixture that holds its shape.',
         ingredientIds: ['cilantro'],
       },
       {
-        text: 'Rinse a deep, straight-sided bowl and leave it wet. Pack in the papaya, half the ceviche and then the avocado, pressing each layer firm.',
+        text: 'Pack the avocado mixture into a wet, straight-sided bowl, turn it onto a plate and tap until it drops.',
         ingredientIds: [],
       },
       {
-        text: 'Turn out onto a plate and tap until it drops. Spoon the remaining ceviche and the marinade around it and top with the pumpkin seeds.',
+        text: 'Press the papaya on top and crown with the pumpkin seeds. Spoon the remaining ceviche and its marinade around the base.',
         ingredientIds: ['pumpkin-seed'],
       },
     ],
@@ -149,7 +149,7 @@ export const sharingDishRecipes: Recipe[] = [
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'salt', amount: 1 / 3, unit: 'tsp' },
       { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
-      { ingredientId: 'cashew', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'cashew', amount: 1 / 2, unit: 'cup' },
       { ingredientId: 'lemon', amount: 1 / 2, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'garlic-clove', amount: 1 / 2, unit: 'piece' },
       { ingredientId: 'thyme', amount: 1, unit: 'tsp', preparation: 'leaves' },
@@ -215,7 +215,7 @@ export const sharingDishRecipes: Recipe[] = [
     tags: ['syrian', 'sharing', 'guests'],
     ingredients: [
       { ingredientId: 'oat', amount: 2 / 3, unit: 'cup' },
-      { ingredientId: 'walnut', amount: 1 / 2, unit: 'cup' },
+      { ingredientId: 'walnut', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'pumpkin-seed', amount: 1 / 4, unit: 'cup' },
       {
         ingredientId: 'red-bell-pepper',
@@ -232,7 +232,7 @@ export const sharingDishRecipes: Recipe[] = [
       { ingredientId: 'salt', amount: 1 / 3, unit: 'tsp' },
       { ingredientId: 'date', amount: 4, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'tahini', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'cucumber', amount: 1, unit: 'piece' },
+      { ingredientId: 'cucumber', amount: 1 / 2, unit: 'piece' },
       { ingredientId: 'carrot', amount: 3, unit: 'piece' },
       { ingredientId: 'radish', amount: 6, unit: 'piece' },
       { ingredientId: 'pomegranate', amount: 1 / 4, unit: 'piece', preparation: 'seeds only' },
@@ -318,7 +318,7 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientId: 'sun-dried-tomato',
         method: 'soak',
         instruction:
-          'In a separate bowl, cover the sun-dried tomatoes with cold water and soak in the fridge for at least 1 hour, or overnight.',
+          'Cover the sun-dried tomatoes for the köfte with cold water in their own bowl and soak in the fridge for at least 1 hour, or overnight.',
         leadMinutes: 60,
       },
     ],
