@@ -1,5 +1,11 @@
 import type { Recipe } from '@/domain/recipe';
 
+import { fruitJuiceRecipes } from './fruitJuices';
+import { gardenJuiceRecipes } from './gardenJuices';
 import { rootJuiceRecipes } from './rootJuices';
 
-export const juiceRecipes: Recipe[] = [...rootJuiceRecipes];
+export const juiceRecipes: Recipe[] = [
+  ...rootJuiceRecipes,
+  ...gardenJuiceRecipes,
+  ...fruitJuiceRecipes,
+];

@@ -277,7 +277,7 @@ export const rootJuiceRecipes: Recipe[] = [
   },
   {
     id: 'carrot-apricot-juice',
-    title: 'Moroccan carrot and apricot',
+    title: 'Carrot and apricot nectar',
     description:
       'A silky amber nectar of carrot, ripe apricots and tangerines, warmed with cinnamon.',
     category: 'juice',

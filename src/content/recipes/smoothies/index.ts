@@ -1,5 +1,15 @@
 import type { Recipe } from '@/domain/recipe';
 
+import { breakfastShakeRecipes } from './breakfastShakes';
+import { greenSmoothieRecipes } from './greenSmoothies';
 import { orchardBowlRecipes } from './orchardBowls';
+import { snackSmoothieRecipes } from './snackSmoothies';
+import { tropicalAndDessertBowlRecipes } from './tropicalAndDessertBowls';
 
-export const smoothieRecipes: Recipe[] = [...orchardBowlRecipes];
+export const smoothieRecipes: Recipe[] = [
+  ...orchardBowlRecipes,
+  ...tropicalAndDessertBowlRecipes,
+  ...greenSmoothieRecipes,
+  ...breakfastShakeRecipes,
+  ...snackSmoothieRecipes,
+];

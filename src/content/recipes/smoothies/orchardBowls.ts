@@ -67,7 +67,7 @@ export const orchardBowlRecipes: Recipe[] = [
       { ingredientId: 'cacao-powder', amount: 2, unit: 'tbsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'stoned' },
       { ingredientId: 'almond-butter', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'water', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'vanilla-extract', amount: 0.5, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'almond', amount: 1, unit: 'tbsp', preparation: 'chopped' },
@@ -142,10 +142,9 @@ export const orchardBowlRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'peach', amount: 2, unit: 'piece', preparation: 'ripe' },
       { ingredientId: 'oat', amount: 0.5, unit: 'cup' },
-      { ingredientId: 'almond', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'hemp-seed', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'almond', amount: 3, unit: 'tbsp' },
       { ingredientId: 'vanilla-extract', amount: 0.5, unit: 'tsp' },
-      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'water', amount: 0.5, unit: 'cup' },
       { ingredientId: 'raspberry', amount: 0.75, unit: 'cup' },
       { ingredientId: 'maple-syrup', amount: 2, unit: 'tsp' },
       { ingredientId: 'chia-seed', amount: 2, unit: 'tsp' },
@@ -178,8 +177,8 @@ export const orchardBowlRecipes: Recipe[] = [
         ingredientIds: ['raspberry', 'maple-syrup', 'chia-seed'],
       },
       {
-        text: 'Drain the soaked almonds and blend with the oats, hemp seeds, vanilla and water for 1 minute, to a thick, smooth cream.',
-        ingredientIds: ['almond', 'oat', 'hemp-seed', 'vanilla-extract', 'water'],
+        text: 'Drain the soaked almonds and blend with the oats, vanilla and water for 1 minute, to a thick, smooth cream.',
+        ingredientIds: ['almond', 'oat', 'vanilla-extract', 'water'],
       },
       {
         text: 'Add the frozen peaches and blend in short bursts until no icy lumps remain.',
@@ -214,9 +213,9 @@ export const orchardBowlRecipes: Recipe[] = [
       { ingredientId: 'oat', amount: 0.5, unit: 'cup' },
       { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, stoned' },
-      { ingredientId: 'sunflower-seed-butter', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'sunflower-seed-butter', amount: 2, unit: 'tsp' },
       { ingredientId: 'flaxseed', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'water', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'cinnamon', amount: 0.25, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
     ],
@@ -266,6 +265,7 @@ export const orchardBowlRecipes: Recipe[] = [
       { ingredientId: 'chia-seed', amount: 1, unit: 'tbsp' },
       { ingredientId: 'hemp-seed', amount: 2.5, unit: 'tbsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'stoned' },
+      { ingredientId: 'water', amount: 3, unit: 'tbsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
     ],
     advancePreparations: [
@@ -297,8 +297,8 @@ export const orchardBowlRecipes: Recipe[] = [
         ingredientIds: ['orange', 'beet', 'buckwheat'],
       },
       {
-        text: 'Blend the zest, half the orange, the beet and buckwheat with the soaked chia, date, salt and most of the hemp seeds for 1 minute, until no shreds remain.',
-        ingredientIds: ['chia-seed', 'date', 'salt', 'hemp-seed'],
+        text: 'Blend the zest, half the orange, the beet and buckwheat with the soaked chia, date, water, salt and most of the hemp seeds for 1 minute, until no shreds remain.',
+        ingredientIds: ['chia-seed', 'date', 'water', 'salt', 'hemp-seed'],
       },
       {
         text: 'Add the frozen raspberries and pulse until the mixture is as thick as a soft sorbet.',
