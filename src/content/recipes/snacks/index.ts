@@ -1,5 +1,17 @@
 import type { Recipe } from '@/domain/recipe';
 
 import { bitesAndBars } from './bitesAndBars';
+import { dips } from './dips';
+import { fingerFood } from './fingerFood';
+import { fruitTreats } from './fruitTreats';
+import { puddings } from './puddings';
+import { savouryNibbles } from './savouryNibbles';
 
-export const snackRecipes: Recipe[] = [...bitesAndBars];
+export const snackRecipes: Recipe[] = [
+  ...bitesAndBars,
+  ...dips,
+  ...fingerFood,
+  ...fruitTreats,
+  ...puddings,
+  ...savouryNibbles,
+];

@@ -1,5 +1,15 @@
 import type { Recipe } from '@/domain/recipe';
 
+import { chowdersAndBroths } from './chowdersAndBroths';
+import { fruitSoups } from './fruitSoups';
 import { gazpachos } from './gazpachos';
+import { greenSoups } from './greenSoups';
+import { rootSoups } from './rootSoups';
 
-export const soupRecipes: Recipe[] = [...gazpachos];
+export const soupRecipes: Recipe[] = [
+  ...chowdersAndBroths,
+  ...fruitSoups,
+  ...gazpachos,
+  ...greenSoups,
+  ...rootSoups,
+];

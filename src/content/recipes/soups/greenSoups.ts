@@ -1,0 +1,313 @@
+import type { Recipe } from '@/domain/recipe';
+
+export const greenSoups: Recipe[] = [
+  {
+    id: 'broccoli-and-almond-soup',
+    title: 'Broccoli and almond soup',
+    description:
+      'A thick, savoury green soup in which miso and mustard play the part of the cheese.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 12,
+    servings: 1,
+    equipmentIds: ['knife', 'grater', 'blender'],
+    tags: ['creamy', 'savoury', 'everyday'],
+    ingredients: [
+      { ingredientId: 'broccoli', amount: 120, unit: 'g' },
+      { ingredientId: 'zucchini', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'almond-butter', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'oat', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'water', amount: 1.25, unit: 'cup' },
+      { ingredientId: 'miso', amount: 2, unit: 'tsp' },
+      { ingredientId: 'dijon-mustard', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'lemon', amount: 0.5, unit: 'piece', preparation: 'zested and juiced' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'almond', amount: 1, unit: 'tbsp', preparation: 'sliced' },
+      { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Stir the oats and water together in the blender and leave for 5 minutes, until softened.',
+        ingredientIds: ['oat', 'water'],
+      },
+      {
+        text: 'Shave the tips off the broccoli and rub a handful with the lemon zest and a little juice, until bright green. Peel the stalk and chop it with the zucchini.',
+        ingredientIds: ['broccoli', 'lemon', 'zucchini'],
+      },
+      {
+        text: 'Add the rest of the vegetables and juice to the blender with the almond butter, miso, mustard and garlic. Blend for 2 minutes, until thick and smooth.',
+        ingredientIds: ['almond-butter', 'miso', 'dijon-mustard', 'garlic-clove'],
+      },
+      {
+        text: 'Pour into a bowl and top with the lemony tips, sliced almonds and black pepper.',
+        ingredientIds: ['almond', 'black-pepper'],
+      },
+    ],
+    storageNote: 'Best eaten straight away, as the broccoli grows stronger with keeping.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['broccoli', 'zucchini'],
+      toppingIngredientIds: ['broccoli', 'almond'],
+    },
+  },
+  {
+    id: 'watercress-and-pear-soup',
+    title: 'Watercress and pear soup',
+    description: 'Peppery watercress tamed by juicy pears and a pumpkin seed cream.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 10,
+    servings: 1,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['british', 'peppery', 'autumn'],
+    ingredients: [
+      { ingredientId: 'pumpkin-seed', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'water', amount: 0.75, unit: 'cup', preparation: 'very cold' },
+      { ingredientId: 'pear', amount: 2, unit: 'piece', preparation: 'ripe, cored' },
+      { ingredientId: 'watercress', amount: 2, unit: 'cup' },
+      { ingredientId: 'zucchini', amount: 0.5, unit: 'piece', preparation: 'chopped' },
+      { ingredientId: 'spring-onion', amount: 1, unit: 'piece' },
+      { ingredientId: 'lemon', amount: 0.5, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'salt', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'nutmeg', amount: 1, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Keep a spoonful of the pumpkin seeds for the top and blend the rest with the water for 1 minute, until creamy.',
+        ingredientIds: ['pumpkin-seed', 'water'],
+      },
+      {
+        text: 'Dice a thick slice of pear and set it aside. Add the rest to the blender with the zucchini, spring onion, lemon juice, salt and nutmeg, and blend until smooth.',
+        ingredientIds: ['pear', 'zucchini', 'spring-onion', 'lemon', 'salt', 'nutmeg'],
+      },
+      {
+        text: 'Add all but a sprig of the watercress and blend for only 20 seconds, until vivid green; any longer turns it bitter.',
+        ingredientIds: ['watercress'],
+      },
+      {
+        text: 'Pour into a bowl and top with the diced pear, the sprig and the reserved seeds.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Best eaten at once, but keeps for 24 hours in the fridge.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['watercress', 'pear'],
+      toppingIngredientIds: ['pear', 'watercress', 'pumpkin-seed'],
+    },
+  },
+  {
+    id: 'summer-soupe-au-pistou',
+    title: 'Summer soupe au pistou',
+    description:
+      'Tiny diced vegetables and buckwheat in a fresh tomato broth, with a spoonful of Provençal basil paste to stir through.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 15,
+    servings: 1,
+    equipmentIds: ['knife', 'strainer', 'blender'],
+    tags: ['french', 'herby', 'chunky'],
+    ingredients: [
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'zucchini', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'carrot', amount: 1, unit: 'piece' },
+      { ingredientId: 'asparagus', amount: 60, unit: 'g', preparation: 'tender' },
+      { ingredientId: 'salt', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'tomato', amount: 2, unit: 'piece', preparation: 'ripe' },
+      { ingredientId: 'water', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'thyme', amount: 0.5, unit: 'tsp', preparation: 'leaves' },
+      { ingredientId: 'basil', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'olive-oil', amount: 1, unit: 'tbsp' },
+      { ingredientId: 'lemon', amount: 0.25, unit: 'piece', preparation: 'juiced' },
+    ],
+    advancePreparations: [
+      {
+        ingredientId: 'buckwheat',
+        method: 'soak',
+        instruction:
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
+        leadMinutes: 480,
+      },
+    ],
+    steps: [
+      {
+        text: 'Cut the zucchini, carrot and asparagus into 5 mm pieces. Toss with the lemon juice and half the salt, and leave until glistening.',
+        ingredientIds: ['zucchini', 'carrot', 'asparagus', 'lemon', 'salt'],
+      },
+      {
+        text: 'Blend the tomatoes, water, thyme and remaining salt for 45 seconds, until thin and smooth.',
+        ingredientIds: ['tomato', 'water', 'thyme'],
+      },
+      {
+        text: 'Chop the basil, garlic and pumpkin seeds together until almost a paste, then work in the olive oil with the flat of the knife.',
+        ingredientIds: ['basil', 'garlic-clove', 'pumpkin-seed', 'olive-oil'],
+      },
+      {
+        text: 'Rinse the soaked buckwheat in a sieve until no longer slippery, and put it in a deep bowl with the vegetables.',
+        ingredientIds: ['buckwheat'],
+      },
+      {
+        text: 'Pour over the broth and drop the basil paste in the middle, to stir in as you eat.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 2 days in the fridge; make the basil paste fresh each time.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['tomato'],
+      toppingIngredientIds: ['zucchini', 'carrot', 'basil', 'buckwheat', 'asparagus'],
+    },
+  },
+  {
+    id: 'spiced-spinach-shorba',
+    title: 'Spiced spinach shorba',
+    description:
+      'A silky spinach soup scented with cumin and cardamom, with sweet corn and a quick tomato relish.',
+    category: 'soup',
+    slots: ['lunch', 'dinner'],
+    prepMinutes: 12,
+    servings: 1,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['indian', 'spiced', 'creamy'],
+    ingredients: [
+      { ingredientId: 'cashew', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'water', amount: 0.75, unit: 'cup' },
+      { ingredientId: 'corn-cob', amount: 2, unit: 'piece' },
+      { ingredientId: 'spinach', amount: 1.5, unit: 'cup' },
+      { ingredientId: 'cilantro', amount: 0.5, unit: 'cup' },
+      { ingredientId: 'ginger', amount: 1, unit: 'tsp', preparation: 'grated' },
+      { ingredientId: 'jalapeno', amount: 0.5, unit: 'piece', preparation: 'deseeded' },
+      { ingredientId: 'cumin', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'cardamom', amount: 2, unit: 'pinch' },
+      { ingredientId: 'salt', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'tomato', amount: 1, unit: 'piece' },
+      { ingredientId: 'shallot', amount: 0.5, unit: 'piece' },
+      { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'sunflower-seed', amount: 1, unit: 'tbsp' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Finely dice the tomato and shallot, stir in the lime juice and leave while you make the soup.',
+        ingredientIds: ['tomato', 'shallot', 'lime'],
+      },
+      {
+        text: 'Slice the kernels off the corn. Blend most of them with the cashews and water for 90 seconds, until creamy.',
+        ingredientIds: ['corn-cob', 'cashew', 'water'],
+      },
+      {
+        text: 'Add the spinach, cilantro, ginger, jalapeño, cumin, cardamom and salt, and blend for 45 seconds, until deep green and unflecked.',
+        ingredientIds: ['spinach', 'cilantro', 'ginger', 'jalapeno', 'cumin', 'cardamom', 'salt'],
+      },
+      {
+        text: 'Pour into a bowl and spoon on the relish with its juices, the remaining kernels and the sunflower seeds.',
+        ingredientIds: ['sunflower-seed'],
+      },
+    ],
+    storageNote: 'Keeps for 24 hours in the fridge, with the relish in a separate tub.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['spinach', 'cashew'],
+      toppingIngredientIds: ['tomato', 'corn-cob', 'sunflower-seed'],
+    },
+  },
+  {
+    id: 'cucumber-and-walnut-tarator',
+    title: 'Cucumber and walnut tarator',
+    description:
+      "Bulgaria's answer to a heatwave is thin, cold and garlicky, with grated cucumber in every spoonful.",
+    category: 'soup',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 2,
+    equipmentIds: ['knife', 'grater', 'blender'],
+    tags: ['bulgarian', 'cooling', 'light'],
+    ingredients: [
+      { ingredientId: 'cucumber', amount: 1.5, unit: 'piece' },
+      { ingredientId: 'salt', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'hemp-seed', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'walnut', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'water', amount: 1.25, unit: 'cup', preparation: 'very cold' },
+      { ingredientId: 'lemon', amount: 1, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'garlic-clove', amount: 1, unit: 'piece' },
+      { ingredientId: 'dill', amount: 0.5, unit: 'cup', preparation: 'chopped' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Coarsely grate the cucumber into a bowl, toss with the salt and leave for 5 minutes, until sitting in its own juice.',
+        ingredientIds: ['cucumber', 'salt'],
+      },
+      {
+        text: 'Blend the hemp seeds and half the walnuts with the water, lemon juice and garlic for 1 minute, until white and frothy.',
+        ingredientIds: ['hemp-seed', 'walnut', 'water', 'lemon', 'garlic-clove'],
+      },
+      {
+        text: 'Stir this into the cucumber and its juice with most of the dill.',
+        ingredientIds: ['dill'],
+      },
+      {
+        text: 'Ladle into bowls, crumble over the remaining walnuts and finish with the rest of the dill.',
+        ingredientIds: [],
+      },
+    ],
+    storageNote: 'Keeps for 24 hours in the fridge; the garlic strengthens as it stands.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['hemp-seed', 'cucumber'],
+      toppingIngredientIds: ['cucumber', 'walnut', 'dill'],
+    },
+  },
+  {
+    id: 'avocado-fennel-and-lime-soup',
+    title: 'Avocado, fennel and lime soup',
+    description:
+      'A small, smooth bowl of avocado with a breath of aniseed and a sharp orange topping.',
+    category: 'soup',
+    slots: ['snack'],
+    prepMinutes: 10,
+    servings: 2,
+    equipmentIds: ['knife', 'blender'],
+    tags: ['creamy', 'zesty', 'light'],
+    ingredients: [
+      { ingredientId: 'avocado', amount: 1, unit: 'piece', preparation: 'ripe' },
+      { ingredientId: 'fennel-bulb', amount: 0.5, unit: 'piece', preparation: 'with its fronds' },
+      { ingredientId: 'cucumber', amount: 0.5, unit: 'piece', preparation: 'peeled' },
+      { ingredientId: 'lime', amount: 1, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'water', amount: 1, unit: 'cup', preparation: 'very cold' },
+      { ingredientId: 'salt', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'orange', amount: 1, unit: 'piece' },
+      { ingredientId: 'hemp-seed', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'cayenne', amount: 1, unit: 'pinch' },
+    ],
+    advancePreparations: [],
+    steps: [
+      {
+        text: 'Shave a few paper-thin slices from the fennel and keep them with the fronds. Chop the rest with the cucumber.',
+        ingredientIds: ['fennel-bulb', 'cucumber'],
+      },
+      {
+        text: 'Blend the chopped vegetables with the water, lime juice and salt for 1 minute, until no fibres remain.',
+        ingredientIds: ['water', 'lime', 'salt'],
+      },
+      {
+        text: 'Scoop in the avocado and blend for 20 seconds more, just until satiny.',
+        ingredientIds: ['avocado'],
+      },
+      {
+        text: 'Peel the orange and cut it into small pieces. Pour the soup into bowls and top with the fruit, shavings, fronds, hemp seeds and cayenne.',
+        ingredientIds: ['orange', 'hemp-seed', 'cayenne'],
+      },
+    ],
+    storageNote: 'Best eaten straight away, before the avocado darkens.',
+    illustration: {
+      form: 'soup',
+      baseIngredientIds: ['avocado', 'cucumber'],
+      toppingIngredientIds: ['orange', 'fennel-bulb', 'hemp-seed'],
+    },
+  },
+];
