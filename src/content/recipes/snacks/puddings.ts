@@ -2,53 +2,54 @@ import type { Recipe } from '@/domain/recipe';
 
 export const puddings: Recipe[] = [
   {
-    id: 'mango-and-passion-fruit-chia-pot',
-    title: 'Mango and passion fruit chia pot',
+    id: 'blackberry-and-pear-chia-pots',
+    title: 'Blackberry and pear chia pots',
     description:
-      'A golden pudding that sets overnight, with sharp passion fruit to cut through the sweetness.',
+      'A purple hedgerow pudding that sets overnight, topped with ripe pear and whole berries.',
     category: 'snack',
     slots: ['snack'],
     prepMinutes: 8,
     servings: 2,
     equipmentIds: ['knife', 'blender'],
-    tags: ['sweet', 'tropical', 'make-ahead'],
+    tags: ['sweet', 'autumn', 'make-ahead'],
     ingredients: [
-      { ingredientId: 'mango', amount: 1, unit: 'piece', preparation: 'ripe' },
+      { ingredientId: 'blackberry', amount: 1.5, unit: 'cup' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'hemp-seed', amount: 3, unit: 'tbsp' },
-      { ingredientId: 'water', amount: 0.75, unit: 'cup' },
-      { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
+      { ingredientId: 'water', amount: 1, unit: 'cup' },
+      { ingredientId: 'vanilla-extract', amount: 0.5, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'chia-seed', amount: 0.25, unit: 'cup' },
-      { ingredientId: 'passion-fruit', amount: 2, unit: 'piece' },
+      { ingredientId: 'pear', amount: 1, unit: 'piece', preparation: 'ripe, cored' },
     ],
     advancePreparations: [
       {
         ingredientId: 'chia-seed',
         method: 'soak',
         instruction:
-          'Blend half the mango with the hemp seeds, water, lime juice and salt, stir in the chia and leave it to soak in the fridge overnight, or for at least 4 hours.',
+          'Blend half the blackberries with the date, hemp seeds, water, vanilla and salt, stir in the chia and leave it to soak in the fridge overnight, or for at least 4 hours.',
         leadMinutes: 240,
       },
     ],
     steps: [
       {
-        text: 'Ahead of time, peel and stone the mango and blend half of it with the hemp seeds, water, lime juice and salt for 1 minute, until smooth.',
-        ingredientIds: ['mango', 'hemp-seed', 'water', 'lime', 'salt'],
+        text: 'Ahead of time, blend half the blackberries with the date, hemp seeds, water, vanilla and salt for 1 minute, until smooth.',
+        ingredientIds: ['blackberry', 'date', 'hemp-seed', 'water', 'vanilla-extract', 'salt'],
       },
       {
         text: 'Stir in the chia, stir again after 5 minutes and spoon into jars. Leave to soak in the fridge for at least 4 hours, until softly set.',
         ingredientIds: ['chia-seed'],
       },
       {
-        text: 'Dice the remaining mango, pile it on the puddings and scoop the passion fruit over the top.',
-        ingredientIds: ['passion-fruit'],
+        text: 'Just before eating, dice the pear and pile it on the puddings with the remaining berries.',
+        ingredientIds: ['pear'],
       },
     ],
-    storageNote: 'Keeps for 2 days in lidded jars in the fridge.',
+    storageNote: 'Keeps for 2 days in lidded jars in the fridge; cut the pear fresh.',
     illustration: {
       form: 'pudding-jar',
-      baseIngredientIds: ['mango', 'chia-seed'],
-      toppingIngredientIds: ['mango', 'passion-fruit'],
+      baseIngredientIds: ['blackberry', 'chia-seed'],
+      toppingIngredientIds: ['pear', 'blackberry'],
     },
   },
   {

@@ -2,10 +2,10 @@ import type { Recipe } from '@/domain/recipe';
 
 export const savouryNibbles: Recipe[] = [
   {
-    id: 'herby-falafel-poppers',
-    title: 'Herby falafel poppers',
+    id: 'apricot-falafel-poppers',
+    title: 'Apricot falafel poppers',
     description:
-      'Small, green-hearted falafel of seeds and parsley, moist enough to need no sauce.',
+      'Small, green-flecked falafel of seeds, parsley and apricot, moist enough to need no sauce.',
     category: 'snack',
     slots: ['snack'],
     prepMinutes: 15,

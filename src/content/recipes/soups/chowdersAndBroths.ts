@@ -118,8 +118,8 @@ export const chowdersAndBroths: Recipe[] = [
     },
   },
   {
-    id: 'coconut-and-lemongrass-laksa',
-    title: 'Coconut and lemongrass laksa',
+    id: 'thai-coconut-and-lemongrass-soup',
+    title: 'Thai coconut and lemongrass soup',
     description:
       'Vegetable ribbons in a golden coconut broth that is fragrant, hot, sweet and sour all at once.',
     category: 'soup',
@@ -127,7 +127,7 @@ export const chowdersAndBroths: Recipe[] = [
     prepMinutes: 20,
     servings: 1,
     equipmentIds: ['knife', 'peeler', 'strainer', 'blender'],
-    tags: ['malaysian', 'spicy', 'noodles'],
+    tags: ['thai', 'spicy', 'noodles'],
     ingredients: [
       {
         ingredientId: 'lemongrass',
