@@ -1,5 +1,5 @@
 import { createRecipe } from '@tests/content/createRecipe';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ingredientsById } from '@/content/ingredients';
 

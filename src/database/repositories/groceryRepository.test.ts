@@ -4,7 +4,7 @@ import {
   createGroceryItem,
 } from '@tests/support/groceryFixtures';
 import { createTestDatabase } from '@tests/support/testDatabase';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ingredientsById } from '@/content/ingredients';
 import type { GroceryAddition, GroceryItem } from '@/domain/grocery';
