@@ -1,0 +1,69 @@
+import { arrangeHeap, createCircularArea } from '../arrangements/patterns';
+import { getPolarPoint, type Transform } from '../graphics/geometry';
+import {
+  createPiece,
+  drawPieces,
+  getShapeExtent,
+  type Piece,
+  type Shape,
+} from '../graphics/pieces';
+import type { Random } from '../graphics/random';
+import { applyTransform } from '../graphics/svg';
+import type { Food } from '../ingredients/food';
+import { drawBowl, type Glaze } from './vessels';
+
+/** A position beside the dish, and the radius that is free around it. */
+export interface PropSlot extends Transform {
+  radius: number;
+}
+
+function arrangeProp(random: Random, shape: Shape, slot: PropSlot): Piece[] {
+  const angle = (slot.angle ?? 0) + random.getJitter(12);
+  if (shape.radius < 26 && getShapeExtent(shape) < 30) {
+    return arrangeHeap(random, [shape], createCircularArea(slot.radius, slot), {
+      coverage: 0.5,
+      scale: 1.1,
+    });
+  }
+  const scale = Math.min(1.3, slot.radius / shape.radius);
+  if (getShapeExtent(shape) > 95 || shape.radius > slot.radius * 0.62)
+    return [createPiece(shape, { ...slot, angle, scale })];
+  return [-1, 1].map((side) =>
+    createPiece(shape, {
+      ...getPolarPoint(side * shape.radius * scale * 0.8, angle + 70, slot),
+      angle: angle + side * 24,
+      scale: scale * (1 - side * 0.08),
+    }),
+  );
+}
+
+export function drawRamekin(random: Random, shape: Shape, glaze: Glaze, radius: number): string {
+  const contents = arrangeHeap(random, [shape], createCircularArea(radius * 0.76), {
+    coverage: 2.2,
+  });
+  return drawBowl(random, { ...glaze, decoration: 'plain' }, radius) + drawPieces(contents, random);
+}
+
+/** Whole ingredients beside the dish, one to a slot; seeds come in a ramekin. */
+export function drawProps(
+  random: Random,
+  foods: readonly Food[],
+  slots: readonly PropSlot[],
+  glaze: Glaze,
+): string {
+  const seeds = foods.find((food) => food.role === 'sprinkle' && !food.prop && food.grams >= 15);
+  const candidates = foods.filter((food) => food.prop ?? food === seeds);
+  return slots
+    .map((slot, index) => {
+      const food =
+        candidates[index] ??
+        candidates.find(({ prop }) => prop && prop.radius < 56 && getShapeExtent(prop) < 95);
+      if (!food) return '';
+      if (food.prop) return drawPieces(arrangeProp(random, food.prop, slot), random);
+      return applyTransform(drawRamekin(random, food.shape, glaze, Math.min(slot.radius, 68)), {
+        x: slot.x,
+        y: slot.y,
+      });
+    })
+    .join('');
+}
