@@ -1,0 +1,7 @@
+export interface EquipmentItem {
+  id: string;
+  name: string;
+  purpose: string;
+  category: string;
+  isEssential: boolean;
+}

@@ -1,0 +1,71 @@
+import type { DateRange, LocalDate } from './localDate';
+import type { LocalTime } from './localTime';
+import type { UnitSystem } from './settings';
+
+export interface Region {
+  /** BCP 47 tag of English in the device's region, such as `en-GB`. */
+  localeTag: string;
+  uses24HourClock: boolean;
+  unitSystem: UnitSystem;
+}
+
+const DATE_STYLES = {
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthYear: { month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface RegionFormat {
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** Includes the year when the range ends in another year than `currentDate`. */
+  formatDateRange: (range: DateRange, currentDate: LocalDate) => string;
+  formatTime: (time: LocalTime) => string;
+  formatInteger: (value: number) => string;
+}
+
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
+export function createRegionFormat({ localeTag, uses24HourClock }: Region): RegionFormat {
+  // Constructing an Intl formatter is slow, so each is created once, on first use.
+  const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+  let integerFormat: Intl.NumberFormat | undefined;
+
+  // A formatter keeps the timezone that it was created in. Reading and formatting the fields in
+  // UTC leaves them unchanged after the device timezone changes.
+  function formatFields(key: string, options: Intl.DateTimeFormatOptions, fields: string): string {
+    const format =
+      dateTimeFormats.get(key) ??
+      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
+    dateTimeFormats.set(key, format);
+    return format.format(new Date(`${fields}:00Z`));
+  }
+
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return formatFields(style, DATE_STYLES[style], `${date}T12:00`);
+  }
+
+  return {
+    formatDate,
+    formatDateRange({ startDate, endDate }, currentDate) {
+      const endStyle = isSameYear(endDate, currentDate) ? 'shortDayMonth' : 'dayMonthYear';
+      if (startDate === endDate) return formatDate(endDate, endStyle);
+      return `${formatDate(startDate, 'shortDayMonth')} – ${formatDate(endDate, endStyle)}`;
+    },
+    formatTime(time) {
+      if (uses24HourClock) return time;
+      const options = { hour: 'numeric', minute: '2-digit', hour12: true } as const;
+      return formatFields('time', options, `2000-01-01T${time}`);
+    },
+    formatInteger(value) {
+      integerFormat ??= new Intl.NumberFormat(localeTag, { maximumFractionDigits: 0 });
+      return integerFormat.format(value);
+    },
+  };
+}
