@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Mascot } from './Mascot';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  /** A smaller mascot, for use inside a card or sheet. */
+  isCompact?: boolean;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  message,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <View style={!isCompact && styles.mascotDisc}>
+        <Mascot height={isCompact ? 84 : 132} leafCount={3} />
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
+  compact: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  mascotDisc: {
+    width: 180,
+    height: 180,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+    backgroundColor: colors.card,
+  },
+  text: { gap: SPACING.xs, width: '100%', maxWidth: 290 },
+  actions: { gap: SPACING.md, width: '100%', maxWidth: 270 },
+}));

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { FONT_FAMILIES, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+
+interface MarkdownTextProps {
+  markdown: string;
+  /** Set inside a sheet, which cannot navigate: links are then plain text. */
+  areLinksDisabled?: boolean;
+}
+
+/** A link's target is `recipe:ID` or `article:ID`, which map to `/recipe/ID` and `/article/ID`. */
+function openLink(target: string): void {
+  router.push(`/${target.replace(':', '/')}`);
+}
+
+/** Renders the subset that the content uses: headings, paragraphs, lists, emphasis and links. */
+export function MarkdownText({ markdown, areLinksDisabled }: MarkdownTextProps): ReactElement {
+  const styles = useStyles();
+
+  function renderInlineTokens(tokens: Token[]): ReactNode[] {
+    return (tokens as MarkedToken[]).map((token, index) => {
+      const content = 'tokens' in token && token.tokens ? renderInlineTokens(token.tokens) : null;
+      if (token.type === 'link' && !areLinksDisabled) {
+        return (
+          <Text key={index} role="link" style={styles.link} onPress={() => openLink(token.href)}>
+            {content}
+          </Text>
+        );
+      }
+      if (token.type === 'strong' || token.type === 'em') {
+        return (
+          <Text key={index} style={styles[token.type]}>
+            {content}
+          </Text>
+        );
+      }
+      return content ?? ('text' in token ? token.text.replaceAll('\n', ' ') : null);
+    });
+  }
+
+  function renderList({ items, ordered }: Tokens.List): ReactNode {
+    return items.map((item, index) => (
+      <View key={index} style={styles.listItem}>
+        <AppText variant="article" color="accent" aria-hidden={!ordered} style={styles.marker}>
+          {ordered ? `${index + 1}.` : '•'}
+        </AppText>
+        <AppText variant="article" color="textSecondary" style={styles.listText}>
+          {renderInlineTokens(item.tokens)}
+        </AppText>
+      </View>
+    ));
+  }
+
+  function renderBlock(token: MarkedToken, index: number): ReactNode {
+    switch (token.type) {
+      case 'heading':
+        return (
+          <AppText key={index} role="heading" variant="heading" style={index > 0 && styles.heading}>
+            {renderInlineTokens(token.tokens)}
+          </AppText>
+        );
+      case 'paragraph':
+        return (
+          <AppText key={index} variant="article" color="textSecondary">
+            {renderInlineTokens(token.tokens)}
+          </AppText>
+        );
+      case 'list':
+        return (
+          <View key={index} style={styles.list}>
+            {renderList(token)}
+          </View>
+        );
+      default:
+        return null;
+    }
+  }
+
+  return (
+    <View style={styles.container}>{(Lexer.lex(markdown) as MarkedToken[]).map(renderBlock)}</View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { gap: 10 },
+  heading: { marginTop: SPACING.md },
+  list: { gap: SPACING.sm },
+  listItem: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { minWidth: SPACING.md, fontFamily: FONT_FAMILIES.bold },
+  listText: { flex: 1 },
+  strong: { fontFamily: FONT_FAMILIES.semiBold, color: colors.text },
+  // The app ships no italic face.
+  em: { color: colors.text },
+  link: {
+    fontFamily: FONT_FAMILIES.semiBold,
+    color: colors.accent,
+    textDecorationLine: 'underline',
+  },
+}));

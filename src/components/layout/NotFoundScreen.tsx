@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ROUTES } from '@/constants/routes';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { BackHeader } from './BackHeader';
+import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
+
+export function NotFoundScreen(): ReactElement {
+  const { title, message, action } = COMMON_STRINGS.notFound;
+  return (
+    <Screen header={<BackHeader />}>
+      <ScrollContent>
+        <EmptyState title={title} message={message}>
+          <Button label={action} onPress={() => router.navigate(ROUTES.today)} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { SPACING } from '@/constants/tokens';
+
+import { pageStyles } from './pageStyles';
+
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[pageStyles.column, styles.content, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xxxl },
+});

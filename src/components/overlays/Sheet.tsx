@@ -1,0 +1,131 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { PAGE_PADDING, SPACING } from '@/constants/tokens';
+import type { SheetController } from '@/hooks/useSheet';
+import {
+  cancelDialog,
+  registerOpenSheet,
+  requestConfirmation,
+  useOverlayStore,
+} from '@/store/overlayStore';
+
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { DialogHost } from './DialogHost';
+import { SheetErrorNotice } from './SheetErrorNotice';
+import { SheetPanel } from './SheetPanel';
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  subtitle?: string;
+  /** Asks before a dismissal discards what was entered. */
+  hasUnsavedChanges?: boolean;
+  /** A constant height, for content that changes length as the user types. */
+  isFullHeight?: boolean;
+  /** Controls beside the close button. */
+  headerActions?: ReactNode;
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+  /** Called once the native modal is on screen, which is when a field can take focus. */
+  onShow?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  controller,
+  title,
+  subtitle,
+  hasUnsavedChanges = false,
+  isFullHeight = false,
+  headerActions,
+  footer,
+  onShow,
+  children,
+}: SheetProps): ReactElement {
+  useEffect(() => registerOpenSheet(), []);
+
+  async function confirmAndClose(): Promise<void> {
+    const discardOptions = { ...COMMON_STRINGS.discard, isDestructive: true };
+    if (hasUnsavedChanges && !(await requestConfirmation(discardOptions))) return;
+    await controller.close();
+  }
+
+  function dismissTopmostLayer(): void {
+    if (useOverlayStore.getState().dialog) cancelDialog();
+    else if (!controller.isClosing) void confirmAndClose();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="footnote" color="textTertiary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {headerActions}
+      <IconButton icon="close" label={COMMON_STRINGS.close} onPress={dismissTopmostLayer} />
+    </View>
+  );
+
+  // The library's own panel has a fixed height, animates on the JS thread and cannot refuse a
+  // dismissal, so it is made transparent and full size, and SheetPanel draws inside it.
+  return (
+    <RawBottomSheet
+      customStyles={{ wrapper: styles.transparent, container: styles.container }}
+      customModalProps={{
+        visible: true,
+        'aria-label': title,
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        onRequestClose: dismissTopmostLayer,
+        onShow,
+      }}
+      // The library's Android default, 'height', makes the keyboard open and close in a loop.
+      customAvoidingViewProps={{ behavior: 'padding' }}
+    >
+      <GestureHandlerRootView>
+        <DialogHost isInSheet>
+          <SheetPanel
+            isClosing={controller.isClosing}
+            isFullHeight={isFullHeight}
+            onDismiss={dismissTopmostLayer}
+            header={header}
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            <View style={styles.footer}>
+              <SheetErrorNotice />
+              {footer}
+            </View>
+          </SheetPanel>
+        </DialogHost>
+      </GestureHandlerRootView>
+    </RawBottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  transparent: { backgroundColor: 'transparent' },
+  container: { height: '100%', backgroundColor: 'transparent' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_PADDING,
+    paddingBottom: SPACING.md,
+  },
+  titles: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: PAGE_PADDING, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: PAGE_PADDING, paddingVertical: SPACING.sm },
+});

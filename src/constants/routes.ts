@@ -1,0 +1,21 @@
+/** Paths for `router`. One with no tab group opens within the current tab, so Back returns there. */
+export const ROUTES = {
+  today: '/(tabs)/(today)',
+  recipes: '/(tabs)/(recipes)/recipes',
+  grocery: '/(tabs)/(grocery)/grocery',
+  progress: '/(tabs)/(progress)/progress',
+  settings: '/settings',
+  reminders: '/reminders',
+  foodPreferences: '/food-preferences',
+  plan: '/plan',
+  shopping: '/shopping',
+  planDay: (dayNumber: number) => `/plan-day/${dayNumber}`,
+  recipe: (recipeId: string) => `/recipe/${recipeId}`,
+  article: (articleId: string) => `/article/${articleId}`,
+  summary: (cleanseId: string) => `/summary/${encodeURIComponent(cleanseId)}`,
+  cleanseDay: (cleanseId: string, dayNumber: number) =>
+    `/day/${encodeURIComponent(cleanseId)}/${dayNumber}`,
+  /** A null `cleanseId` shows the recipes planned for the next cleanse. */
+  guideline: (dayNumber: number, cleanseId: string | null) =>
+    `/guideline/${dayNumber}${cleanseId ? `?cleanseId=${encodeURIComponent(cleanseId)}` : ''}`,
+};

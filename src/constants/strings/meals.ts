@@ -1,0 +1,36 @@
+import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal';
+import type { RecipeSummary } from '@/domain/recipeSummary';
+
+export const MEAL_STRINGS = {
+  heading: 'Meals',
+  eatenCount: (eatenCount: number, mealCount: number) => `${eatenCount} of ${mealCount} eaten`,
+  onPlan: 'on your plan',
+  notEatenYet: 'not eaten yet',
+  ownMeal: 'Your own meal',
+  nothingFits: 'No recipe fits your preferences',
+  nothingFitsHint: 'Tap to log what you ate',
+  logAsEaten: (title: string) => `Log ${title} as eaten`,
+  eatenToggle: (title: string) => `Eaten: ${title}`,
+  logOther: 'Log something else',
+  energy: ({ nutrition, category }: RecipeSummary) =>
+    `${Math.round(nutrition.energyKcal)} kcal${category === 'juice' ? ' before straining' : ''}`,
+  protein: ({ nutrition }: RecipeSummary) => `${Math.round(nutrition.proteinG)} g protein`,
+  deleted: 'Meal deleted',
+  sheet: {
+    addTitle: 'Log a meal',
+    editTitle: 'Edit meal',
+    slot: 'Meal',
+    search: 'Search recipes or type your own',
+    selected: 'Your choice',
+    planned: 'On your plan',
+    recent: 'Recent',
+    results: 'Recipes',
+    ownWords: 'In your own words',
+    time: 'Time',
+    eaten: 'Eaten',
+    save: 'Save meal',
+    delete: 'Delete meal',
+    missingFood: `Choose a recipe, or type what you ate in 1 to ${MAX_MEAL_TEXT_LENGTH} characters.`,
+    textTooLong: `Keep it between 1 and ${MAX_MEAL_TEXT_LENGTH} characters.`,
+  },
+};
