@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router/stack';
+import type { ReactElement } from 'react';
+
+import { ScreenStack } from '@/components/layout/ScreenStack';
+import { useCurrentDateUpdates } from '@/hooks/useCurrentDateUpdates';
+import { useAppSettingsStore } from '@/store/appSettingsStore';
+
+export default function RootLayout(): ReactElement {
+  const isOnboarded = useAppSettingsStore((settings) => settings.onboarded);
+  useCurrentDateUpdates();
+  return (
+    <ScreenStack>
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </ScreenStack>
+  );
+}

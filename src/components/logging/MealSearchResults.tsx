@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { MEAL_STRINGS } from '@/constants/strings/meals';
+import type { MealFood } from '@/domain/mealOptions';
+import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+
+import { MealOptionGroup } from './MealOptionGroup';
+
+interface MealSearchResultsProps {
+  selectedFood: MealFood;
+  onSelect: (food: MealFood) => void;
+}
+
+const MAX_RESULT_COUNT = 12;
+
+/** Offers the typed text as a meal of its own, above the recipes that it finds. */
+export function MealSearchResults(groupProps: MealSearchResultsProps): ReactElement {
+  const { text } = groupProps.selectedFood;
+  const recipes = useRecipeSearch(text) ?? [];
+  return (
+    <>
+      <MealOptionGroup
+        title={MEAL_STRINGS.sheet.ownWords}
+        options={[{ recipe: null, text }]}
+        {...groupProps}
+      />
+      <MealOptionGroup
+        title={MEAL_STRINGS.sheet.results}
+        options={recipes.slice(0, MAX_RESULT_COUNT).map((recipe) => ({ recipe, text }))}
+        {...groupProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ROUTES } from '@/constants/routes';
+import { TODAY_STRINGS } from '@/constants/strings/today';
+import { LINKED_ARTICLE_IDS } from '@/domain/article';
+import type { Cleanse } from '@/domain/cleanse';
+import { countDaysBetween } from '@/domain/localDate';
+import { useRegionFormat } from '@/hooks/useRegionFormat';
+import { useCurrentDate } from '@/store/calendarStore';
+
+import { Button } from '../common/Button';
+import { LinkRow } from '../common/LinkRow';
+import { Mascot } from '../common/Mascot';
+import { RowGroup } from '../common/RowGroup';
+import { HeroCard } from './HeroCard';
+import { PlanLinkRow } from './PlanLinkRow';
+
+interface CountdownViewProps {
+  cleanse: Cleanse;
+}
+
+const STRINGS = TODAY_STRINGS.countdown;
+
+export function CountdownView({ cleanse }: CountdownViewProps): ReactElement {
+  const { formatDate } = useRegionFormat();
+  const remainingDayCount = countDaysBetween(useCurrentDate(), cleanse.startDate);
+  return (
+    <>
+      <HeroCard
+        illustration={<Mascot height={140} leafCount={1} />}
+        title={STRINGS.title(remainingDayCount)}
+        message={STRINGS.message(formatDate(cleanse.startDate, 'weekdayDayMonth'))}
+      >
+        <Button
+          label={STRINGS.shop}
+          icon="basket"
+          onPress={() => router.navigate(ROUTES.shopping)}
+        />
+      </HeroCard>
+      <RowGroup>
+        <PlanLinkRow />
+        <LinkRow
+          route={ROUTES.article(LINKED_ARTICLE_IDS.weekBefore)}
+          icon="leaf"
+          color="success"
+          title={STRINGS.weekBefore}
+          subtitle={STRINGS.weekBeforeHint}
+        />
+        <LinkRow
+          route={ROUTES.guideline(1, cleanse.id)}
+          icon="sunny"
+          color="workout"
+          title={STRINGS.firstDay}
+          subtitle={STRINGS.firstDayHint}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  selectIngredientsById,
+  selectRecipe,
+  selectRecipes,
+} from '@/database/repositories/recipeRepository';
+import type { IngredientsById } from '@/domain/ingredient';
+import type { StoredRecipe } from '@/domain/recipeSummary';
+
+import { useDatabase } from '../useDatabase';
+import { createQueryKey } from './queryKeys';
+
+/** Every recipe that is not retired, sorted by title. */
+export function useRecipes(): StoredRecipe[] | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipes'),
+    queryFn: () => selectRecipes(database),
+    gcTime: Infinity,
+  }).data;
+}
+
+export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipe', recipeId),
+    queryFn: () => selectRecipe(database, recipeId),
+  }).data;
+}
+
+export function useIngredientsById(): IngredientsById | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'ingredients'),
+    queryFn: () => selectIngredientsById(database),
+    gcTime: Infinity,
+  }).data;
+}

@@ -1,0 +1,30 @@
+import type { Transaction } from '@/database/database';
+import { showSnackbar } from '@/store/snackbarStore';
+
+import type { QueryRoot } from './queryKeys';
+import { useWrite, type Write } from './useWrite';
+
+interface UndoableDeleteOptions<Entry> {
+  deleteEntry: (transaction: Transaction, entryId: string) => Promise<void>;
+  restoreEntry: (transaction: Transaction, entry: Entry) => Promise<void>;
+  changedRoots: readonly QueryRoot[];
+  message: string;
+}
+
+/** Commits the delete at once, then offers to restore the entry with the same id and fields. */
+export function useUndoableDelete<Entry extends { id: string }>({
+  deleteEntry,
+  restoreEntry,
+  changedRoots,
+  message,
+}: UndoableDeleteOptions<Entry>): Write<Entry> {
+  const restore = useWrite<Entry>({
+    write: (transaction, entry) => restoreEntry(transaction, entry),
+    changedRoots,
+  });
+  return useWrite<Entry>({
+    write: (transaction, entry) => deleteEntry(transaction, entry.id),
+    changedRoots,
+    onCommit: (_result, entry) => showSnackbar({ text: message, undo: () => restore(entry) }),
+  });
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { DURATIONS_MS } from '@/constants/tokens';
+
+export interface SheetController {
+  isClosing: boolean;
+  /**
+   * Plays the exit animation, then calls `onClose`. Await it before navigating: iOS cannot present
+   * anything beside an open modal.
+   */
+  close: () => Promise<void>;
+}
+
+/** A sheet is open while it is mounted; `onClose` tells its owner to unmount it. */
+export function useSheet(onClose: () => void): SheetController {
+  const [isClosing, setIsClosing] = useState(false);
+
+  async function close(): Promise<void> {
+    setIsClosing(true);
+    await new Promise((resolve) => setTimeout(resolve, DURATIONS_MS.short));
+    onClose();
+  }
+
+  return { isClosing, close };
+}
