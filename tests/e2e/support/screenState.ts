@@ -1,0 +1,24 @@
+import type { ScenarioName } from '@dev/scenarios';
+import type { Page } from '@playwright/test';
+
+import { openPreview } from './preview';
+
+/** One screen, sheet or state. Screenshots, the axe audit and the overflow check cover each. */
+export interface ScreenState {
+  name: string;
+  /** Omit for a fresh install. */
+  scenario?: ScenarioName;
+  path?: string;
+  /** The user's steps from the opened screen to the state. */
+  reach?: (page: Page) => Promise<unknown>;
+}
+
+/** Longer than any animation; Reanimated's are not visible to `document.getAnimations`. */
+const ANIMATION_SETTLE_MS = 700;
+
+export async function showScreenState(page: Page, state: ScreenState): Promise<void> {
+  await openPreview(page, state.scenario, state.path);
+  await state.reach?.(page);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+}
