@@ -1,11 +1,15 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { SqlReader } from '@/database/database';
-import { selectFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
+import {
+  selectFoodPreferences,
+  upsertFoodPreferences,
+} from '@/database/repositories/foodPreferencesRepository';
 import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/foodPreferences';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';
+import { useWrite, type Write } from './useWrite';
 
 export function getFoodPreferencesQuery(
   reader: SqlReader,
@@ -21,4 +25,20 @@ export function getFoodPreferencesQuery(
 export function useFoodPreferences(): FoodPreferences | undefined {
   const { data } = useQuery(getFoodPreferencesQuery(useDatabase()));
   return data === null ? DEFAULT_FOOD_PREFERENCES : data;
+}
+
+/** False while loading, so that the offer never flashes for a user who has answered it. */
+export function useIsPreferencesPromptPending(): boolean {
+  return useQuery(getFoodPreferencesQuery(useDatabase())).data === null;
+}
+
+/** Stores the defaults, which leave the plan as it is. Saved preferences are kept. */
+export function useDismissPreferencesPrompt(): Write {
+  return useWrite({
+    write: async (transaction) => {
+      if (await selectFoodPreferences(transaction)) return;
+      await upsertFoodPreferences(transaction, DEFAULT_FOOD_PREFERENCES);
+    },
+    changedRoots: ['foodPreferences'],
+  });
 }
