@@ -3,6 +3,7 @@ import { getEarlierDate, getLocalDate, type LocalDate } from '@/domain/localDate
 import type { Settings, UnitSystem } from '@/domain/settings';
 
 import type { Transaction } from './database';
+import { assignNextPlan } from './planning';
 import { insertCleanse } from './repositories/cleanseRepository';
 import { updateSettings } from './repositories/settingsRepository';
 import { saveWeightEntry } from './repositories/weightRepository';
@@ -19,7 +20,7 @@ interface StartContext {
   settings: Settings;
 }
 
-/** Creates the cleanse, stores its starting weight and completes onboarding. */
+/** Creates the cleanse with its plan, stores its starting weight and completes onboarding. */
 export async function startCleanse(
   transaction: Transaction,
   { startDate, unitSystem, startingWeightKg }: CleanseStart,
@@ -27,6 +28,7 @@ export async function startCleanse(
 ): Promise<{ cleanse: Cleanse; settings: Settings }> {
   const currentDate = getLocalDate(now);
   const cleanse = await insertCleanse(transaction, { id: createId(), startDate }, now);
+  await assignNextPlan(transaction, cleanse);
   if (startingWeightKg !== null) {
     const date = getEarlierDate(startDate, currentDate);
     const entry = { id: createId(), date, weightKg: startingWeightKg, note: null };

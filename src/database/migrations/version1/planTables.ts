@@ -1,5 +1,6 @@
 export const PLAN_TABLES_SQL = `
 -- A NULL cleanse_id stands for the next cleanse, which takes over those rows when it starts.
+-- A day with no rows has its authored menu from menu_meal.
 -- A NULL recipe_id means that no recipe fits the food preferences.
 CREATE TABLE planned_meal (
   cleanse_id TEXT REFERENCES cleanse (id),
