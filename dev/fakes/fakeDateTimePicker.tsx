@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/common/TextField';
 import { getLocalDate, getStartOfDate, isLocalDate } from '@/domain/localDate';
@@ -25,9 +26,14 @@ function TextPicker({ mode, value, onValueChange }: DateTimePickerProps): ReactE
       placeholder={mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'}
       value={text}
       onChangeText={changeText}
+      style={styles.field}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  field: { width: 200, marginVertical: 8 },
+});
 
 /** Stands in for the native picker, which renders nothing in a browser or in Jest. */
 export const fakeDateTimePicker: DateTimePicker = { isSystemDialog: false, Picker: TextPicker };

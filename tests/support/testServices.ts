@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { fakeDateTimePicker } from '@dev/fakes/fakeDateTimePicker';
+import { createFakeFileTransfer } from '@dev/fakes/fakeFileTransfer';
+import { createFakeFruitFacts } from '@dev/fakes/fakeFruitFacts';
+import { createFakeReminderScheduler } from '@dev/fakes/fakeReminderScheduler';
 
 import type { Services } from '@/services/services';
 import type { SqliteDriver } from '@/services/sqliteDriver';
@@ -12,6 +15,10 @@ export function createTestServices(driver: SqliteDriver, clock: Services['clock'
     region: { localeTag: 'en-GB', uses24HourClock: true, unitSystem: 'metric' },
     haptics: { playEffect: jest.fn() },
     dateTimePicker: fakeDateTimePicker,
+    fruitFacts: createFakeFruitFacts('fixtures'),
+    fileTransfer: createFakeFileTransfer(),
+    reminderScheduler: createFakeReminderScheduler(),
+    shareText: jest.fn(() => Promise.resolve()),
     createId: randomUUID,
     logError(error) {
       // setUpPlatform.ts fails the test on a console error.

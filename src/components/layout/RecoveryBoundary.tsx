@@ -3,6 +3,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useServices } from '@/hooks/useServices';
+import { cancelDialog } from '@/store/overlayStore';
 
 import { ErrorScreen } from './ErrorScreen';
 
@@ -28,6 +29,8 @@ class ErrorCatcher extends Component<ErrorCatcherProps, { hasError: boolean }> {
   }
 
   retryRender = (): void => {
+    // A dialog that is still requested would render, and perhaps fail, again.
+    cancelDialog();
     this.props.onReset();
     this.setState({ hasError: false });
   };

@@ -4,6 +4,7 @@ import { MEAL_STRINGS } from '@/constants/strings/meals';
 import type { MealFood } from '@/domain/mealOptions';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 
+import { AppText } from '../common/AppText';
 import { MealOptionGroup } from './MealOptionGroup';
 
 interface MealSearchResultsProps {
@@ -16,7 +17,9 @@ const MAX_RESULT_COUNT = 12;
 /** Offers the typed text as a meal of its own, above the recipes that it finds. */
 export function MealSearchResults(groupProps: MealSearchResultsProps): ReactElement {
   const { text } = groupProps.selectedFood;
-  const recipes = useRecipeSearch(text) ?? [];
+  const search = useRecipeSearch(text);
+  const matches = search?.recipes ?? [];
+  const recipes = matches.filter(({ id }) => !search?.conflictingRecipeIds.has(id));
   return (
     <>
       <MealOptionGroup
@@ -29,6 +32,11 @@ export function MealSearchResults(groupProps: MealSearchResultsProps): ReactElem
         options={recipes.slice(0, MAX_RESULT_COUNT).map((recipe) => ({ recipe, text }))}
         {...groupProps}
       />
+      {recipes.length < matches.length && (
+        <AppText variant="footnote" color="textTertiary">
+          {MEAL_STRINGS.sheet.hiddenRecipes(matches.length - recipes.length)}
+        </AppText>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { MealSlot } from '@/domain/mealSlot';
 import type { RecipeSummary } from '@/domain/recipeSummary';
 import { useRecentMeals } from '@/hooks/queries/useMeals';
 import { usePlannedMeals } from '@/hooks/queries/usePlannedMeals';
+import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 
 import { MealOptionGroup } from './MealOptionGroup';
 
@@ -31,7 +32,10 @@ export function MealSuggestions({
     meal.slot === slot && meal.recipe ? [{ recipe: meal.recipe, text: '' }] : [],
   );
   const initialFoods = initialRecipe ? [{ recipe: initialRecipe, text: '' }] : [];
-  const recentMeals = useRecentMeals(cleanseId) ?? [];
+  const conflictingRecipeIds = useRecipeSearch('')?.conflictingRecipeIds;
+  const recentMeals = (useRecentMeals(cleanseId) ?? []).filter(
+    ({ recipeId }) => conflictingRecipeIds && !conflictingRecipeIds.has(recipeId ?? ''),
+  );
   const recentFoods = getRecentFoods(recentMeals, [...initialFoods, ...plannedFoods]);
 
   // The selection must stay visible after a change of slot or a cleared search.

@@ -14,6 +14,7 @@ import {
 } from '@/store/overlayStore';
 
 import { AppText } from '../common/AppText';
+import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
 import { DialogHost } from './DialogHost';
 import { SheetErrorNotice } from './SheetErrorNotice';
@@ -104,6 +105,7 @@ export function Sheet({
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
+            {isFullHeight && footer && <Divider />}
             <View style={styles.footer}>
               <SheetErrorNotice />
               {footer}
@@ -127,5 +129,10 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: PAGE_PADDING, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.md, paddingHorizontal: PAGE_PADDING, paddingVertical: SPACING.sm },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
 });

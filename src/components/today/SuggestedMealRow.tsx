@@ -57,7 +57,7 @@ export function SuggestedMealRow({
       overline={joinDetails(MEAL_SLOT_LABELS[slot], MEAL_STRINGS.onPlan)}
       action={
         <Checkbox
-          label={MEAL_STRINGS.logAsEaten(recipe.title)}
+          label={MEAL_STRINGS.logAsEaten(slot, recipe.title)}
           isChecked={false}
           onChange={logAsEaten}
         />

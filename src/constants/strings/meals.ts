@@ -1,5 +1,8 @@
 import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal';
+import type { MealSlot } from '@/domain/mealSlot';
 import type { RecipeSummary } from '@/domain/recipeSummary';
+
+import { formatCount } from './common';
 
 export const MEAL_STRINGS = {
   heading: 'Meals',
@@ -9,7 +12,7 @@ export const MEAL_STRINGS = {
   ownMeal: 'Your own meal',
   nothingFits: 'No recipe fits your preferences',
   nothingFitsHint: 'Tap to log what you ate',
-  logAsEaten: (title: string) => `Log ${title} as eaten`,
+  logAsEaten: (slot: MealSlot, title: string) => `Log ${slot} as eaten: ${title}`,
   eatenToggle: (title: string) => `Eaten: ${title}`,
   logOther: 'Log something else',
   energy: ({ nutrition, category }: RecipeSummary) =>
@@ -26,6 +29,8 @@ export const MEAL_STRINGS = {
     recent: 'Recent',
     results: 'Recipes',
     ownWords: 'In your own words',
+    hiddenRecipes: (recipeCount: number) =>
+      `${formatCount(recipeCount, 'recipe')} hidden by your food preferences`,
     time: 'Time',
     eaten: 'Eaten',
     save: 'Save meal',

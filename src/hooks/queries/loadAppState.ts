@@ -9,6 +9,7 @@ import { createDefaultSettings } from '@/domain/settings';
 import type { Services } from '@/services/services';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 import { setCurrentDate } from '@/store/calendarStore';
+import { cancelDialog } from '@/store/overlayStore';
 import { clearSnackbars } from '@/store/snackbarStore';
 
 import { prefetchDay } from './prefetchDay';
@@ -41,6 +42,7 @@ export async function loadCurrentDate(
 
 /** Replaces all in-memory state with what is stored: at launch, after erase and after restore. */
 export async function loadAppState(runtime: AppRuntime, services: Services): Promise<void> {
+  cancelDialog();
   clearSnackbars();
   runtime.queryClient.removeQueries({ type: 'inactive' });
   await runtime.queryClient.invalidateQueries();

@@ -1,5 +1,6 @@
 import type { ScreenState } from '../support/screenState';
 import { GROCERY_STATES } from './grocery';
+import { KITCHEN_STATES } from './kitchen';
 import { LEARN_STATES } from './learn';
 import { PLAN_STATES } from './plan';
 import { PROGRESS_STATES } from './progress';
@@ -12,6 +13,7 @@ export const SCREEN_STATES: ScreenState[] = [
   ...TODAY_STATES,
   ...RECIPE_STATES,
   ...PLAN_STATES,
+  ...KITCHEN_STATES,
   ...GROCERY_STATES,
   ...PROGRESS_STATES,
   ...LEARN_STATES,

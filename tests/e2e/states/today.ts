@@ -59,8 +59,8 @@ export const TODAY_STATES: ScreenState[] = [
       await getControl(page, 'button', 'Undo').waitFor();
     },
   },
-  { name: 'today-guideline', scenario: 'day-9', path: '/guideline/9' },
-  { name: 'today-not-found', scenario: 'day-9', path: '/guideline/99' },
+  { name: 'today-guideline', scenario: 'day-9', path: '/(today)/guideline/9' },
+  { name: 'today-not-found', scenario: 'day-9', path: '/(today)/guideline/99' },
   { name: 'sheet-meal', scenario: 'day-9', reach: (page) => tapButton(page, 'Log something else') },
   { name: 'sheet-meal-search', scenario: 'day-9', reach: (page) => typeMeal(page, 'mango') },
   {
