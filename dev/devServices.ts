@@ -5,13 +5,19 @@ import { createDeviceServices } from '@/services/device/deviceServices';
 import type { Services } from '@/services/services';
 import type { SqliteDriver } from '@/services/sqliteDriver';
 
+import { createBrowserFileTransfer } from './fakes/browserFileTransfer';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
+import { createFakeFruitFacts } from './fakes/fakeFruitFacts';
+import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { loadScenario, type ScenarioName } from './scenarios';
 
 /** Stand-ins for what a browser lacks. */
 function createBrowserFakes(): Partial<Services> {
   return {
     dateTimePicker: fakeDateTimePicker,
+    fileTransfer: createBrowserFileTransfer(),
+    reminderScheduler: createFakeReminderScheduler(),
+    shareText: (text) => navigator.clipboard.writeText(text),
     haptics: { playEffect: () => undefined },
   };
 }
@@ -31,6 +37,7 @@ export function createDevServices(scenarioName: ScenarioName | null): Services {
   return {
     ...deviceServices,
     ...(Platform.OS === 'web' && createBrowserFakes()),
+    fruitFacts: createFakeFruitFacts(scenarioName === 'offline' ? 'unavailable' : 'fixtures'),
     openSqliteDriver,
   };
 }

@@ -7,10 +7,12 @@ import { createDefaultSettings } from '@/domain/settings';
 
 import type { ScenarioContext } from './scenarioContext';
 import { writeCleanse, writeLoggedCleanse } from './writeCleanse';
+import { writeGroceries } from './writeGroceries';
 import { writeTenYears } from './writeTenYears';
 
 async function writeDay9(context: ScenarioContext): Promise<void> {
   await writeLoggedCleanse(context, 9, 9);
+  await writeGroceries(context);
 }
 
 const SCENARIOS = {

@@ -12,6 +12,7 @@ import { createDefaultSettings } from '@/domain/settings';
 import type { WorkoutEntry } from '@/domain/workout';
 
 import type { ScenarioContext } from './scenarioContext';
+import { writeCheckIns } from './writeCheckIns';
 
 const MEAL_TIMES = { breakfast: '07:40', lunch: '12:30', snack: '16:10', dinner: '19:00' };
 const DAILY_GLASSES = [8, 7, 9, 8, 6, 8, 7];
@@ -98,5 +99,6 @@ export async function writeLoggedCleanse(
   for (const dayNumber of createIntegerSequence(1, loggedDayCount)) {
     await writeDayLog(context, cleanse, dayNumber);
   }
+  await writeCheckIns(context, cleanse, loggedDayCount);
   return cleanse;
 }

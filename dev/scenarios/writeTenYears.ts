@@ -3,6 +3,7 @@ import { createIntegerSequence } from '@/domain/numbers';
 
 import type { ScenarioContext } from './scenarioContext';
 import { writeLoggedCleanse, writeWeight } from './writeCleanse';
+import { writeLargeGroceryList } from './writeGroceries';
 
 const CLEANSE_COUNT = 40;
 const CLEANSE_INTERVAL_DAYS = 94;
@@ -19,4 +20,5 @@ export async function writeTenYears(context: ScenarioContext): Promise<void> {
     }
   }
   await writeLoggedCleanse(context, CURRENT_DAY_NUMBER, CURRENT_DAY_NUMBER);
+  await writeLargeGroceryList(context);
 }

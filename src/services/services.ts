@@ -2,7 +2,10 @@ import type { Region } from '@/domain/regionFormat';
 
 import type { Clock } from './clock';
 import type { DateTimePicker } from './dateTimePicker';
+import type { FileTransfer } from './fileTransfer';
+import type { FruitFacts } from './fruitFacts';
 import type { Haptics } from './haptics';
+import type { ReminderScheduler } from './reminderScheduler';
 import type { SqliteDriver } from './sqliteDriver';
 
 /** Everything outside the app. An entry point creates these and passes them to `App`. */
@@ -12,6 +15,11 @@ export interface Services {
   region: Region;
   haptics: Haptics;
   dateTimePicker: DateTimePicker;
+  fruitFacts: FruitFacts;
+  fileTransfer: FileTransfer;
+  reminderScheduler: ReminderScheduler;
+  /** Opens the system share sheet with plain text. */
+  shareText: (text: string) => Promise<void>;
   createId: () => string;
   logError: (error: unknown) => void;
 }
