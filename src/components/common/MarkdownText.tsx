@@ -3,10 +3,12 @@ import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
+import { LEARN_STRINGS } from '@/constants/strings/learn';
 import { FONT_FAMILIES, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { GroupLabel } from './GroupLabel';
 
 interface MarkdownTextProps {
   markdown: string;
@@ -17,6 +19,10 @@ interface MarkdownTextProps {
 /** A link's target is `recipe:ID` or `article:ID`, which map to `/recipe/ID` and `/article/ID`. */
 function openLink(target: string): void {
   router.push(`/${target.replace(':', '/')}`);
+}
+
+function isSourcesHeading(token: MarkedToken): boolean {
+  return token.type === 'heading' && token.text === LEARN_STRINGS.sourcesHeading;
 }
 
 /** Renders the subset that the content uses: headings, paragraphs, lists, emphasis and links. */
@@ -47,7 +53,12 @@ export function MarkdownText({ markdown, areLinksDisabled }: MarkdownTextProps):
   function renderList({ items, ordered }: Tokens.List): ReactNode {
     return items.map((item, index) => (
       <View key={index} style={styles.listItem}>
-        <AppText variant="article" color="accent" aria-hidden={!ordered} style={styles.marker}>
+        <AppText
+          variant="article"
+          color="accent"
+          aria-hidden={!ordered}
+          style={[styles.marker, ordered && styles.number]}
+        >
           {ordered ? `${index + 1}.` : '•'}
         </AppText>
         <AppText variant="article" color="textSecondary" style={styles.listText}>
@@ -82,8 +93,27 @@ export function MarkdownText({ markdown, areLinksDisabled }: MarkdownTextProps):
     }
   }
 
+  const blocks = Lexer.lex(markdown) as MarkedToken[];
+  const sourcesIndex = blocks.findIndex(isSourcesHeading);
+  const bodyBlocks = sourcesIndex === -1 ? blocks : blocks.slice(0, sourcesIndex);
+  const sources = blocks
+    .slice(bodyBlocks.length)
+    .flatMap((block) => (block.type === 'list' ? block.items : []));
+
   return (
-    <View style={styles.container}>{(Lexer.lex(markdown) as MarkedToken[]).map(renderBlock)}</View>
+    <View style={styles.container}>
+      {bodyBlocks.map(renderBlock)}
+      {sources.length > 0 && (
+        <View style={styles.sources}>
+          <GroupLabel>{LEARN_STRINGS.sourcesHeading}</GroupLabel>
+          {sources.map((source, index) => (
+            <AppText key={index} variant="footnote" color="textTertiary">
+              {renderInlineTokens(source.tokens)}
+            </AppText>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -93,7 +123,15 @@ const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.sm },
   listItem: { flexDirection: 'row', gap: SPACING.sm },
   marker: { minWidth: SPACING.md, fontFamily: FONT_FAMILIES.bold },
+  number: { minWidth: SPACING.lg, fontVariant: ['tabular-nums'] },
   listText: { flex: 1 },
+  sources: {
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   strong: { fontFamily: FONT_FAMILIES.semiBold, color: colors.text },
   // The app ships no italic face.
   em: { color: colors.text },

@@ -1,7 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { selectArticle } from '@/database/repositories/articleRepository';
-import type { Article } from '@/domain/article';
+import {
+  selectArticle,
+  selectArticlePreviews,
+  type ArticlePreview,
+} from '@/database/repositories/articleRepository';
+import type { Article, ArticleSection } from '@/domain/article';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';
@@ -11,5 +15,13 @@ export function useArticle(articleId: string): Article | null | undefined {
   return useQuery({
     queryKey: createQueryKey('content', 'article', articleId),
     queryFn: () => selectArticle(database, articleId),
+  }).data;
+}
+
+export function useArticlePreviews(section: ArticleSection): ArticlePreview[] | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'articlePreviews', section),
+    queryFn: () => selectArticlePreviews(database, section),
   }).data;
 }

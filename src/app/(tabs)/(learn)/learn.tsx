@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/layout/NotFoundScreen';
+export { LearnScreen as default } from '@/components/learn/LearnScreen';
