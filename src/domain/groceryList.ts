@@ -7,6 +7,10 @@ export interface AisleGroup<Item> {
   items: Item[];
 }
 
+export type GroceryListEntry =
+  | { kind: 'aisle'; key: string; aisle: Aisle; remainingCount: number }
+  | { kind: 'item'; key: string; item: GroceryItem; isFirst: boolean; isLast: boolean };
+
 export interface GroceryTextLabels {
   title: string;
   aisles: Record<Aisle, string>;
@@ -22,9 +26,37 @@ export function groupItemsByAisle<Item extends { aisle: Aisle }>(
   })).filter((group) => group.items.length > 0);
 }
 
+export function countCheckedItems(items: readonly GroceryItem[]): number {
+  return items.filter((item) => item.checked).length;
+}
+
+/** Flattens the aisles for a virtualised list: each aisle's header, then its items. */
+export function createGroceryListEntries(items: readonly GroceryItem[]): GroceryListEntry[] {
+  return groupItemsByAisle(items).flatMap(({ aisle, items: aisleItems }): GroceryListEntry[] => [
+    {
+      kind: 'aisle',
+      key: `aisle:${aisle}`,
+      aisle,
+      remainingCount: aisleItems.length - countCheckedItems(aisleItems),
+    },
+    ...aisleItems.map((item, index) => ({
+      kind: 'item' as const,
+      key: `item:${item.id}`,
+      item,
+      isFirst: index === 0,
+      isLast: index === aisleItems.length - 1,
+    })),
+  ]);
+}
+
+/** The total of a merged quantity, or its text when the terms cannot be added. */
+export function formatGroceryQuantity(quantity: string): string {
+  return getQuantityTotal(quantity) ?? quantity;
+}
+
 function formatItemLine({ name, quantity, checked }: GroceryItem): string {
   const line = `${checked ? '☑' : '☐'} ${name}`;
-  return quantity === null ? line : `${line}: ${getQuantityTotal(quantity) ?? quantity}`;
+  return quantity === null ? line : `${line}: ${formatGroceryQuantity(quantity)}`;
 }
 
 export function formatGroceryListText(

@@ -23,6 +23,8 @@ export interface GroceryEdit extends GroceryInput {
 
 export type GroceryCheck = Pick<GroceryItem, 'id' | 'checked'>;
 
+export type RecipeTitlesById = ReadonlyMap<string, string>;
+
 const GROCERY_COLUMNS = `id, sequence_number AS sequenceNumber, name, quantity, aisle,
   source_recipe_ids_json AS sourceRecipeIdsJson, checked, created_at AS createdAt`;
 
@@ -65,6 +67,14 @@ async function deleteItemsWhere(
 /** Oldest first. */
 export function selectGroceryItems(reader: SqlReader): Promise<GroceryItem[]> {
   return selectItemsWhere(reader, 'TRUE');
+}
+
+/** Includes retired recipes, which an item may still have as a source. */
+export async function selectRecipeTitles(reader: SqlReader): Promise<RecipeTitlesById> {
+  const rows = await reader.selectRows<{ id: string; title: string }>(
+    'SELECT id, title FROM recipe',
+  );
+  return new Map(rows.map(({ id, title }) => [id, title]));
 }
 
 /** Writes `items` as they are, without merging; this also restores deleted items. */

@@ -10,15 +10,17 @@ import {
   editGroceryItem,
   revertGroceryAddition,
   selectGroceryItems,
+  selectRecipeTitles,
   setGroceryItemChecked,
   upsertGroceryItems,
   type GroceryCheck,
   type GroceryEdit,
+  type RecipeTitlesById,
 } from '@/database/repositories/groceryRepository';
 import { selectIngredientsById } from '@/database/repositories/recipeRepository';
 import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery';
 import { createManualGroceryAddition } from '@/domain/groceryAdditions';
-import type { GroceryReceipt } from '@/domain/groceryMerge';
+import type { GroceryChange, GroceryReceipt } from '@/domain/groceryMerge';
 import { showSnackbar } from '@/store/snackbarStore';
 
 import { useDatabase } from '../useDatabase';
@@ -32,6 +34,14 @@ const ITEMS_QUERY_KEY = createQueryKey('grocery', 'items');
 export function useGroceryItems(): GroceryItem[] | undefined {
   const database = useDatabase();
   return useQuery({ queryKey: ITEMS_QUERY_KEY, queryFn: () => selectGroceryItems(database) }).data;
+}
+
+export function useRecipeTitles(): RecipeTitlesById | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipeTitles'),
+    queryFn: () => selectRecipeTitles(database),
+  }).data;
 }
 
 export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {
@@ -48,13 +58,16 @@ export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {
 }
 
 /** Shows no snackbar, which would cover the field while several items are typed in a row. */
-export function useAddManualGroceryItem(): Write<GroceryInput> {
-  return useWrite<GroceryInput>({
+export function useAddManualGroceryItem(
+  onAdded: (change: GroceryChange) => void,
+): Write<GroceryInput> {
+  return useWrite<GroceryInput, GroceryReceipt>({
     write: async (transaction, input, context) => {
       const addition = createManualGroceryAddition(input, await selectIngredientsById(transaction));
-      await addGroceryItems(transaction, [addition], context);
+      return addGroceryItems(transaction, [addition], context);
     },
     changedRoots: CHANGED_ROOTS,
+    onCommit: (receipt) => receipt.forEach((change) => onAdded(change)),
   });
 }
 

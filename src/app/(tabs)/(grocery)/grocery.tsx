@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/layout/NotFoundScreen';
+export { GroceryScreen as default } from '@/components/grocery/GroceryScreen';

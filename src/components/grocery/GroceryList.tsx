@@ -1,0 +1,67 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RecipeTitlesById } from '@/database/repositories/groceryRepository';
+import type { GroceryItem } from '@/domain/grocery';
+import {
+  countCheckedItems,
+  createGroceryListEntries,
+  type GroceryListEntry,
+} from '@/domain/groceryList';
+
+import { pageStyles } from '../layout/pageStyles';
+import { AisleHeader } from './AisleHeader';
+import { GroceryListFooter } from './GroceryListFooter';
+import { GroceryRow } from './GroceryRow';
+
+interface GroceryListProps {
+  items: GroceryItem[];
+  recipeTitles: RecipeTitlesById;
+  onEdit: (item: GroceryItem) => void;
+}
+
+/** Lets the footer's buttons scroll clear of a snackbar. */
+const FOOTER_BOTTOM_PADDING = 80;
+
+export function GroceryList({ items, recipeTitles, onEdit }: GroceryListProps): ReactElement {
+  function renderEntry({ item: entry }: ListRenderItemInfo<GroceryListEntry>): ReactElement {
+    return (
+      <View style={pageStyles.column}>
+        {entry.kind === 'aisle' ? (
+          <AisleHeader aisle={entry.aisle} remainingCount={entry.remainingCount} />
+        ) : (
+          <GroceryRow
+            item={entry.item}
+            recipeTitles={recipeTitles}
+            isFirst={entry.isFirst}
+            isLast={entry.isLast}
+            onEdit={onEdit}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={createGroceryListEntries(items)}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.kind}
+      // Anchoring would leave a new or restored first aisle above the top of the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListFooterComponent={
+        <View style={[pageStyles.column, styles.footer]}>
+          <GroceryListFooter itemCount={items.length} checkedCount={countCheckedItems(items)} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingBottom: FOOTER_BOTTOM_PADDING },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { AISLE_LABELS, GROCERY_STRINGS } from '@/constants/strings/grocery';
+import type { GroceryItem } from '@/domain/grocery';
+import { formatGroceryListText } from '@/domain/groceryList';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
+import { showSnackbar } from '@/store/snackbarStore';
+
+import { IconButton } from '../common/IconButton';
+
+interface ShareListButtonProps {
+  items: GroceryItem[];
+}
+
+const TEXT_LABELS = { title: GROCERY_STRINGS.shareTitle, aisles: AISLE_LABELS };
+
+export function ShareListButton({ items }: ShareListButtonProps): ReactElement {
+  const { shareText, logError } = useServices();
+  const shareList = useExclusiveAction(() =>
+    shareText(formatGroceryListText(items, TEXT_LABELS)).catch((error: unknown) => {
+      logError(error);
+      showSnackbar({ text: GROCERY_STRINGS.shareFailed, isError: true });
+    }),
+  );
+  return <IconButton icon="share-outline" label={GROCERY_STRINGS.share} onPress={shareList} />;
+}
