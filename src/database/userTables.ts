@@ -1,28 +1,47 @@
-import type { Transaction } from './database';
+import { USER_TABLE_NAMES, type RowCounts, type UserTableName } from '@/domain/backup';
 
-/** Every table that holds user data. A table follows the tables that it refers to. */
-export const USER_TABLE_NAMES = [
-  'settings',
-  'cleanse',
-  'meal_entry',
-  'workout_entry',
-  'water_log',
-  'weight_entry',
-  'check_in',
-  'favourite',
-  'fruit_facts_cache',
-  'grocery_item',
-  'planned_meal',
-  'food_preferences',
-  'shopped_day',
-  'completed_preparation',
-  'reminder',
-] as const;
+import type { SqlReader, Transaction } from './database';
+import { insertRows, type TableRow } from './insertRows';
 
-export type UserTableName = (typeof USER_TABLE_NAMES)[number];
+export type UserTables = Record<UserTableName, TableRow[]>;
+
+async function mapUserTables<Value>(
+  getValue: (tableName: UserTableName) => Promise<Value>,
+): Promise<Record<UserTableName, Value>> {
+  const entries = [];
+  for (const tableName of USER_TABLE_NAMES) entries.push([tableName, await getValue(tableName)]);
+  return Object.fromEntries(entries) as Record<UserTableName, Value>;
+}
+
+/** Takes a transaction, so that no write falls between the reads of two tables. */
+export function selectUserTables(transaction: Transaction): Promise<UserTables> {
+  return mapUserTables((tableName) =>
+    transaction.selectRows<TableRow>(`SELECT * FROM ${tableName}`),
+  );
+}
+
+export function countUserRows(reader: SqlReader): Promise<RowCounts> {
+  return mapUserTables(async (tableName) => {
+    const [row] = await reader.selectRows<{ rowCount: number }>(
+      `SELECT COUNT(*) AS rowCount FROM ${tableName}`,
+    );
+    return row?.rowCount ?? 0;
+  });
+}
 
 export async function eraseUserTables(transaction: Transaction): Promise<void> {
   for (const tableName of [...USER_TABLE_NAMES].reverse()) {
     await transaction.runStatement(`DELETE FROM ${tableName}`);
+  }
+}
+
+/** The column names in `tables` are interpolated into SQL, so they must have been validated. */
+export async function replaceUserTables(
+  transaction: Transaction,
+  tables: UserTables,
+): Promise<void> {
+  await eraseUserTables(transaction);
+  for (const tableName of USER_TABLE_NAMES) {
+    await insertRows(transaction, tableName, tables[tableName]);
   }
 }

@@ -1,0 +1,48 @@
+import { getLocalDate } from '@/domain/localDate';
+import type { TextFile } from '@/services/fileTransfer';
+
+import type { Transaction } from '../database';
+import { replanUpcomingDays } from '../planning';
+import { synchronizeCleanseStatus } from '../repositories/cleanseRepository';
+import { replaceUserTables, selectUserTables, type UserTables } from '../userTables';
+
+export const BACKUP_FORMAT = 'upbeet-backup';
+/** Increases with any change to a user table's columns; older versions must keep restoring. */
+export const BACKUP_VERSION = 1;
+
+export interface Backup {
+  format: typeof BACKUP_FORMAT;
+  version: typeof BACKUP_VERSION;
+  /** ISO 8601 timestamp. */
+  exportedAt: string;
+  tables: UserTables;
+}
+
+export async function createBackupFile(transaction: Transaction, now: Date): Promise<TextFile> {
+  const exportedAt = now.toISOString();
+  const tables = await selectUserTables(transaction);
+  // The stored value changes only after sharing, but a restored phone must show this export.
+  const settings = tables.settings.map((row) => ({ ...row, last_backup_at: exportedAt }));
+  const backup: Backup = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt,
+    tables: { ...tables, settings },
+  };
+  return {
+    name: `${BACKUP_FORMAT}-${getLocalDate(now)}.json`,
+    mimeType: 'application/json',
+    text: JSON.stringify(backup),
+  };
+}
+
+/** `backup` must come from `parseBackup`. Its newest cleanse and its plan are brought up to `now`. */
+export async function restoreBackup(
+  transaction: Transaction,
+  backup: Backup,
+  now: Date,
+): Promise<void> {
+  await replaceUserTables(transaction, backup.tables);
+  await synchronizeCleanseStatus(transaction, now);
+  await replanUpcomingDays(transaction, getLocalDate(now));
+}
