@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { openDatabase } from '@/database/openDatabase';
+import { getLocalDate } from '@/domain/localDate';
 import { createDeviceServices } from '@/services/device/deviceServices';
 import type { Services } from '@/services/services';
 import type { SqliteDriver } from '@/services/sqliteDriver';
@@ -29,7 +30,7 @@ export function createDevServices(scenarioName: ScenarioName | null): Services {
     const driver = await deviceServices.openSqliteDriver();
     if (scenarioName) {
       const now = deviceServices.clock.getCurrentTime();
-      await loadScenario(await openDatabase(driver), scenarioName, now);
+      await loadScenario(await openDatabase(driver, getLocalDate(now)), scenarioName, now);
     }
     return driver;
   }

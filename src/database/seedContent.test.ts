@@ -3,6 +3,7 @@ import {
   createEmptyDriver,
   createSeededDriver,
   createTestDatabase,
+  openTestDatabase,
 } from '@tests/support/testDatabase';
 
 import * as content from '@/content';
@@ -11,7 +12,6 @@ import { parseLocalDate } from '@/domain/localDate';
 import { createDatabase } from './database';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
-import { openDatabase } from './openDatabase';
 import { insertCleanse } from './repositories/cleanseRepository';
 import { selectLoggedMeals, upsertMealEntries } from './repositories/mealRepository';
 import { selectRecipe, selectRecipes } from './repositories/recipeRepository';
@@ -37,7 +37,7 @@ async function recordSeedingStatements() {
   const driver = createEmptyDriver();
   await migrateDatabase(createDatabase(driver), MIGRATIONS);
   const migrationStatementCount = driver.statements.length;
-  await openDatabase(driver);
+  await openTestDatabase(driver);
   return driver.statements.slice(migrationStatementCount);
 }
 
@@ -58,7 +58,7 @@ test('stores all 196 recipes', async () => {
 test('writes nothing when the stored version is current', async () => {
   const driver = await createSeededDriver();
 
-  await openDatabase(driver);
+  await openTestDatabase(driver);
 
   expect(driver.statements).not.toContain('BEGIN IMMEDIATE');
 });

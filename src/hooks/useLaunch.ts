@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { FONT_SOURCES } from '@/constants/fonts';
 import { NewerSchemaError } from '@/database/migrateDatabase';
 import { openDatabase } from '@/database/openDatabase';
+import { getLocalDate } from '@/domain/localDate';
 import type { Services } from '@/services/services';
 
 import { loadAppState, type AppRuntime } from './queries/loadAppState';
@@ -16,7 +17,8 @@ type LaunchState =
   | { status: 'failed'; isSchemaNewer: boolean };
 
 async function openRuntime(services: Services): Promise<AppRuntime> {
-  const database = await openDatabase(await services.openSqliteDriver());
+  const driver = await services.openSqliteDriver();
+  const database = await openDatabase(driver, getLocalDate(services.clock.getCurrentTime()));
   const runtime = { database, queryClient: createQueryClient() };
   await loadAppState(runtime, services);
   return runtime;

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { LocalDate } from '@/domain/localDate';
 import type { MealFormOptions } from '@/hooks/forms/useMealForm';
 import type { WeightFormOptions } from '@/hooks/forms/useWeightForm';
 import type { WorkoutFormOptions } from '@/hooks/forms/useWorkoutForm';
 
+import { CheckInSheet } from '../checkIn/CheckInSheet';
 import { MealSheet } from './MealSheet';
 import { WeightSheet } from './WeightSheet';
 import { WorkoutSheet } from './WorkoutSheet';
@@ -12,7 +14,8 @@ import { WorkoutSheet } from './WorkoutSheet';
 export type LogSheetRequest =
   | { kind: 'meal'; options: MealFormOptions }
   | { kind: 'workout'; options: WorkoutFormOptions }
-  | { kind: 'weight'; options: WeightFormOptions };
+  | { kind: 'weight'; options: WeightFormOptions }
+  | { kind: 'checkIn'; date: LocalDate };
 
 interface LogSheetProps {
   request: LogSheetRequest;
@@ -25,6 +28,8 @@ export function LogSheet({ request, onClose }: LogSheetProps): ReactElement {
       return <MealSheet {...request.options} onClose={onClose} />;
     case 'workout':
       return <WorkoutSheet {...request.options} onClose={onClose} />;
+    case 'checkIn':
+      return <CheckInSheet date={request.date} onClose={onClose} />;
     case 'weight':
       return <WeightSheet {...request.options} onClose={onClose} />;
   }

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/tokens';
 import { useStartForm } from '@/hooks/forms/useStartForm';
 import { useUpdateSettings } from '@/hooks/queries/useSettings';
 
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Mascot } from '../common/Mascot';
@@ -47,6 +48,7 @@ export function WelcomeScreen(): ReactElement {
             size="small"
             onPress={() => updateSettings({ unitSystem, onboarded: true })}
           />
+          <RestoreBackupButton />
         </View>
       </ScrollContent>
       {isSuitabilityOpen && <SuitabilitySheet onClose={() => setIsSuitabilityOpen(false)} />}

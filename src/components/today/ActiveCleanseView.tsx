@@ -9,6 +9,8 @@ import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { PageHeader } from '../layout/PageHeader';
+import { PreferencesPromptCard } from '../preferences/PreferencesPromptCard';
+import { PrepareTonightCard } from '../preparation/PrepareTonightCard';
 import { DayLog } from './DayLog';
 import type { DaySectionProps } from './daySectionProps';
 import { DayTrack } from './DayTrack';
@@ -55,7 +57,10 @@ export function ActiveCleanseView({ cleanse, onOpenSheet }: ActiveCleanseViewPro
           onPress={() => viewDay(currentDayNumber)}
         />
       )}
-      <DayLog cleanse={cleanse} date={date} onOpenSheet={onOpenSheet} />
+      <DayLog cleanse={cleanse} date={date} onOpenSheet={onOpenSheet}>
+        {isCurrentDay && <PreferencesPromptCard />}
+        {isCurrentDay && <PrepareTonightCard cleanse={cleanse} />}
+      </DayLog>
     </>
   );
 }

@@ -13,6 +13,8 @@ import { Button } from '../common/Button';
 import { LinkRow } from '../common/LinkRow';
 import { Mascot } from '../common/Mascot';
 import { RowGroup } from '../common/RowGroup';
+import { PreferencesPromptCard } from '../preferences/PreferencesPromptCard';
+import { PrepareTonightCard } from '../preparation/PrepareTonightCard';
 import { HeroCard } from './HeroCard';
 import { PlanLinkRow } from './PlanLinkRow';
 
@@ -38,6 +40,8 @@ export function CountdownView({ cleanse }: CountdownViewProps): ReactElement {
           onPress={() => router.navigate(ROUTES.shopping)}
         />
       </HeroCard>
+      <PrepareTonightCard cleanse={cleanse} />
+      <PreferencesPromptCard />
       <RowGroup>
         <PlanLinkRow />
         <LinkRow

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/tokens';
 import { getCleanseDayNumber } from '@/domain/cleanse';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
+import { CheckInCard } from '../checkIn/CheckInCard';
 import type { DaySectionProps } from './daySectionProps';
 import { GuidelineBubble } from './GuidelineBubble';
 import { IntakeCard } from './IntakeCard';
@@ -21,7 +22,7 @@ interface DayLogProps extends DaySectionProps {
 
 /** Everything that is logged on one day of a cleanse. */
 export function DayLog({ children, ...sectionProps }: DayLogProps): ReactElement {
-  const { cleanse, date } = sectionProps;
+  const { cleanse, date, onOpenSheet } = sectionProps;
   const isLargeText = useIsLargeText();
   const columnStyle = [styles.column, !isLargeText && styles.halfWidth];
   return (
@@ -42,6 +43,7 @@ export function DayLog({ children, ...sectionProps }: DayLogProps): ReactElement
       <MealsSection {...sectionProps} />
       {children}
       <IntakeCard cleanse={cleanse} date={date} />
+      <CheckInCard date={date} onEditNote={() => onOpenSheet({ kind: 'checkIn', date })} />
       <WorkoutsSection {...sectionProps} />
     </>
   );

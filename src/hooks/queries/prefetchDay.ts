@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { SqlReader } from '@/database/database';
 import { getCleanseDayDate, type Cleanse } from '@/domain/cleanse';
 
+import { getCheckInQuery } from './useCheckIns';
 import { getGuidelineHeadingsQuery } from './useGuidelines';
 import { getLoggedMealsQuery } from './useMeals';
 import { getPlannedMealsQuery } from './usePlannedMeals';
@@ -10,7 +11,7 @@ import { getWaterQuery } from './useWater';
 import { getLatestWeightQuery } from './useWeights';
 import { getLastWorkoutQuery, getWorkoutsQuery } from './useWorkouts';
 
-/** Loads what a day shows above the fold, so that the day appears complete in one render. */
+/** Loads what a day shows, so that the day appears complete in one render. */
 export async function prefetchDay(
   queryClient: QueryClient,
   reader: SqlReader,
@@ -26,5 +27,6 @@ export async function prefetchDay(
     queryClient.prefetchQuery(getLatestWeightQuery(reader, date)),
     queryClient.prefetchQuery(getLoggedMealsQuery(reader, cleanse.id, date)),
     queryClient.prefetchQuery(getPlannedMealsQuery(reader, cleanse.id, dayNumber)),
+    queryClient.prefetchQuery(getCheckInQuery(reader, date)),
   ]);
 }
