@@ -4,11 +4,11 @@ import type { LocalDate } from '@/domain/localDate';
 import { buildDefaultPlan, updatePlan } from '@/domain/plan/buildPlan';
 import { createPlanCatalog } from '@/domain/plan/planCatalog';
 import {
+  applyMealChoice,
   getFirstUpcomingDayNumber,
   getMealsOfDay,
-  isSamePlanMeal,
+  type MealChoice,
   type PlanMeal,
-  type PlanMealAddress,
 } from '@/domain/plan/planMeal';
 
 import type { SqlReader, Transaction } from './database';
@@ -26,10 +26,6 @@ import {
   selectRecipe,
   selectRecipes,
 } from './repositories/recipeRepository';
-
-export interface MealChoice extends PlanMealAddress {
-  recipeId: string;
-}
 
 /** One day of one plan, as `restorePlanDay` needs it to undo an edit. */
 export interface PlanDaySnapshot {
@@ -114,12 +110,7 @@ export async function choosePlanMeal(
 ): Promise<PlanDaySnapshot> {
   await assertRecipeFitsPreferences(transaction, choice.recipeId);
   const snapshot = await selectUpcomingDay(transaction, choice.dayNumber, currentDate);
-  const meals = snapshot.meals.map((meal) =>
-    isSamePlanMeal(meal, choice)
-      ? { ...meal, recipeId: choice.recipeId, isUserChoice: true }
-      : meal,
-  );
-  await replacePlanDays(transaction, snapshot.cleanseId, meals);
+  await replacePlanDays(transaction, snapshot.cleanseId, applyMealChoice(snapshot.meals, choice));
   return snapshot;
 }
 

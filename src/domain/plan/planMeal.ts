@@ -1,6 +1,7 @@
-import { getCleanseDayNumber, type Cleanse } from '../cleanse';
+import { DAYS_PER_WEEK, getCleanseDayNumber, type Cleanse } from '../cleanse';
 import type { LocalDate } from '../localDate';
 import type { MealSlot } from '../mealSlot';
+import { createIntegerSequence } from '../numbers';
 
 export interface PlanMeal {
   dayNumber: number;
@@ -31,4 +32,20 @@ export function getFirstUpcomingDayNumber(
   currentDate: LocalDate,
 ): number {
   return cleanse ? Math.max(getCleanseDayNumber(cleanse.startDate, currentDate), 1) : 1;
+}
+
+export interface MealChoice extends PlanMealAddress {
+  recipeId: string;
+}
+
+export function applyMealChoice(meals: readonly PlanMeal[], choice: MealChoice): PlanMeal[] {
+  return meals.map((meal) =>
+    isSamePlanMeal(meal, choice)
+      ? { ...meal, recipeId: choice.recipeId, isUserChoice: true }
+      : meal,
+  );
+}
+
+export function getWeekDayNumbers(weekNumber: number): number[] {
+  return createIntegerSequence((weekNumber - 1) * DAYS_PER_WEEK + 1, weekNumber * DAYS_PER_WEEK);
 }

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ROUTES } from '@/constants/routes';
+import { ALLERGEN_LABELS, EQUIPMENT_LABELS } from '@/constants/strings/common';
+import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
+import { PLAN_STRINGS } from '@/constants/strings/plan';
+import { getRecipeConflicts, type FoodPreferences } from '@/domain/foodPreferences';
+import { getIngredient, type IngredientsById } from '@/domain/ingredient';
+import type { StoredRecipe } from '@/domain/recipeSummary';
+import { useSheet } from '@/hooks/useSheet';
+
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../overlays/Sheet';
+
+interface UnplannableRecipeSheetProps {
+  /** Conflicts with `preferences`, or else is retired. */
+  recipe: StoredRecipe;
+  preferences: FoodPreferences;
+  ingredientsById: IngredientsById;
+  onClose: () => void;
+}
+
+const STRINGS = PLAN_STRINGS.add;
+
+export function UnplannableRecipeSheet({
+  recipe,
+  preferences,
+  ingredientsById,
+  onClose,
+}: UnplannableRecipeSheetProps): ReactElement {
+  const sheet = useSheet(onClose);
+  const conflicts = getRecipeConflicts(recipe, preferences, ingredientsById);
+  const allergenNames = conflicts.allergens.map((allergen) => ALLERGEN_LABELS[allergen]);
+  const dislikedNames = conflicts.dislikedIngredientIds.map(
+    (ingredientId) => getIngredient(ingredientsById, ingredientId).pluralName,
+  );
+  const equipmentNames = conflicts.missingEquipmentIds.map((id) => EQUIPMENT_LABELS[id]);
+  const reasons = [
+    allergenNames.length > 0 && STRINGS.allergens(allergenNames),
+    dislikedNames.length > 0 && STRINGS.dislikes(dislikedNames),
+    equipmentNames.length > 0 && STRINGS.equipment(equipmentNames),
+  ].filter(Boolean);
+  const hasConflict = reasons.length > 0;
+
+  async function openPreferences(): Promise<void> {
+    await sheet.close();
+    router.navigate(ROUTES.foodPreferences);
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={STRINGS.conflictTitle}
+      subtitle={recipe.title}
+      footer={
+        hasConflict && (
+          <Button
+            label={FOOD_PREFERENCES_STRINGS.title}
+            icon="options-outline"
+            variant="secondary"
+            onPress={openPreferences}
+          />
+        )
+      }
+    >
+      {hasConflict && <Notice icon="alert-circle" color="workout" message={reasons.join(' ')} />}
+      <AppText color="textSecondary">
+        {hasConflict ? STRINGS.conflictMessage : STRINGS.retired}
+      </AppText>
+    </Sheet>
+  );
+}
