@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TAB_TITLES } from '@/constants/strings/common';
+import { PROGRESS_STRINGS } from '@/constants/strings/progress';
+import { SPACING } from '@/constants/tokens';
+import { getCleanseWindow, type Cleanse } from '@/domain/cleanse';
+import { useUnitSystem, useUpdateSettings } from '@/hooks/queries/useSettings';
+import { useRegionFormat } from '@/hooks/useRegionFormat';
+import { useCurrentDate } from '@/store/calendarStore';
+
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { UnitToggle } from '../common/UnitToggle';
+import { PageHeader } from '../layout/PageHeader';
+
+interface ProgressHeaderProps {
+  cleanse: Cleanse | null;
+  onOpenPicker: () => void;
+}
+
+export function ProgressHeader({ cleanse, onOpenPicker }: ProgressHeaderProps): ReactElement {
+  const unitSystem = useUnitSystem();
+  const updateSettings = useUpdateSettings();
+  const currentDate = useCurrentDate();
+  const { formatDateRange } = useRegionFormat();
+  const unitToggle = (
+    <UnitToggle
+      unitSystem={unitSystem}
+      onChange={(value) => void updateSettings({ unitSystem: value })}
+      isOnPage
+    />
+  );
+  if (!cleanse) {
+    return (
+      <PageHeader overline={PROGRESS_STRINGS.noCleanse.overline} title={TAB_TITLES.progress}>
+        {unitToggle}
+      </PageHeader>
+    );
+  }
+
+  const dateRange = formatDateRange(getCleanseWindow(cleanse), currentDate);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Touchable
+          aria-label={PROGRESS_STRINGS.picker.open(dateRange)}
+          onPress={onOpenPicker}
+          style={styles.picker}
+        >
+          <AppText variant="overline" color="textSecondary" style={styles.dateRange}>
+            {dateRange}
+          </AppText>
+          <Icon name="chevron-down" size={14} color="textSecondary" />
+        </Touchable>
+        <AppText role="heading" variant="largeTitle">
+          {TAB_TITLES.progress}
+        </AppText>
+      </View>
+      {unitToggle}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // The padding makes a 44 pt target; the margins keep the title where the other tabs have it.
+  picker: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.lg,
+  },
+  dateRange: { flexShrink: 1 },
+});

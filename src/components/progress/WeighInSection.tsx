@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PROGRESS_STRINGS } from '@/constants/strings/progress';
+import type { WeightEntry } from '@/domain/weight';
+import type { WeightHistory } from '@/hooks/queries/useProgress';
+import { useRegionFormat } from '@/hooks/useRegionFormat';
+
+import { Button } from '../common/Button';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { WeighInRow } from './WeighInRow';
+
+interface WeighInSectionProps {
+  history: WeightHistory;
+  onAdd: () => void;
+  onEdit: (entry: WeightEntry) => void;
+}
+
+const STRINGS = PROGRESS_STRINGS.weighIns;
+const WEIGH_INS_PATH = '/weigh-ins';
+
+export function WeighInSection({ history, onAdd, onEdit }: WeighInSectionProps): ReactElement {
+  const { cleanse, range, recentWeighIns, listedEntryCount } = history;
+  const { formatInteger } = useRegionFormat();
+  const params = { range, cleanseId: cleanse?.id };
+  return (
+    <>
+      <SectionHeader title={STRINGS.title}>
+        <Button label={STRINGS.add} icon="add" size="small" onPress={onAdd} />
+      </SectionHeader>
+      {listedEntryCount > 0 && (
+        <RowGroup>
+          {recentWeighIns.map((weighIn) => (
+            <WeighInRow
+              key={weighIn.entry.id}
+              weighIn={weighIn}
+              cleanse={cleanse}
+              onEdit={onEdit}
+            />
+          ))}
+          {listedEntryCount > recentWeighIns.length && (
+            <Button
+              label={STRINGS.showAll(formatInteger(listedEntryCount))}
+              variant="text"
+              size="small"
+              onPress={() => router.navigate({ pathname: WEIGH_INS_PATH, params })}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { ROUTES } from '@/constants/routes';
+import { PROGRESS_STRINGS } from '@/constants/strings/progress';
+import { TODAY_STRINGS } from '@/constants/strings/today';
+import { isCleanseOpen } from '@/domain/cleanse';
+import { findPreviousCleanse, getTotal, omitEmptyCleanses } from '@/domain/cleanseStatistics';
+import type { LocalDate } from '@/domain/localDate';
+import { useCleanses, useOpenCleanse } from '@/hooks/queries/useCleanses';
+import { useCleanseStatistics } from '@/hooks/queries/useProgress';
+import { useRegionFormat } from '@/hooks/useRegionFormat';
+
+import { CheckInSheet } from '../checkIn/CheckInSheet';
+import { Button } from '../common/Button';
+import { RowGroup } from '../common/RowGroup';
+import { StatTile } from '../common/StatTile';
+import { NotFoundScreen } from '../layout/NotFoundScreen';
+import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../layout/ScrollContent';
+import { StartCleanseSheet } from '../onboarding/StartCleanseSheet';
+import { DayGrid } from '../progress/DayGrid';
+import { TotalTiles } from '../progress/TotalTiles';
+import { ComingOffLinkRow } from '../today/ComingOffLinkRow';
+import { CheckInsCard } from './CheckInsCard';
+import { ComparisonCard } from './ComparisonCard';
+import { SummaryHero } from './SummaryHero';
+
+interface SummaryScreenProps {
+  cleanseId: string;
+}
+
+/** Pops the summary first, so that it is not left on top of whichever tab opened it. */
+function showToday(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(ROUTES.today);
+}
+
+export function SummaryScreen({ cleanseId }: SummaryScreenProps): ReactElement {
+  const cleanses = useCleanses();
+  const openCleanse = useOpenCleanse();
+  const { formatInteger } = useRegionFormat();
+  const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
+  const [checkInDate, setCheckInDate] = useState<LocalDate | null>(null);
+  const cleanse = omitEmptyCleanses(cleanses ?? []).find(({ id }) => id === cleanseId) ?? null;
+  const previousCleanse = cleanses && cleanse && findPreviousCleanse(cleanses, cleanse);
+  const statistics = useCleanseStatistics(cleanse);
+  const previousStatistics = useCleanseStatistics(previousCleanse ?? null);
+
+  if (cleanses && !cleanse) return <NotFoundScreen />;
+  if (!statistics || (previousCleanse && !previousStatistics)) return <Screen />;
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <SummaryHero statistics={statistics} />
+        <TotalTiles days={statistics.days}>
+          <StatTile
+            icon="restaurant"
+            color="success"
+            value={formatInteger(getTotal(statistics.days, 'eatenMealCount'))}
+            label={PROGRESS_STRINGS.totals.eatenMealCount}
+          />
+        </TotalTiles>
+        <DayGrid statistics={statistics} />
+        {!isCleanseOpen(statistics.cleanse) && (
+          <RowGroup>
+            <ComingOffLinkRow />
+          </RowGroup>
+        )}
+        {!openCleanse && (
+          <Button
+            label={TODAY_STRINGS.completion.startAgain}
+            onPress={() => setIsStartSheetOpen(true)}
+          />
+        )}
+        <ComparisonCard statistics={statistics} previousStatistics={previousStatistics} />
+        <CheckInsCard statistics={statistics} onEdit={setCheckInDate} />
+      </ScrollContent>
+      {isStartSheetOpen && (
+        <StartCleanseSheet onStarted={showToday} onClose={() => setIsStartSheetOpen(false)} />
+      )}
+      {checkInDate && <CheckInSheet date={checkInDate} onClose={() => setCheckInDate(null)} />}
+    </Screen>
+  );
+}
