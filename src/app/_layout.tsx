@@ -2,12 +2,16 @@ import { Stack } from 'expo-router/stack';
 import type { ReactElement } from 'react';
 
 import { ScreenStack } from '@/components/layout/ScreenStack';
+import { useReminderSynchronization } from '@/hooks/reminders/useReminderSynchronization';
+import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
 import { useCurrentDateUpdates } from '@/hooks/useCurrentDateUpdates';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 
 export default function RootLayout(): ReactElement {
   const isOnboarded = useAppSettingsStore((settings) => settings.onboarded);
   useCurrentDateUpdates();
+  useReminderSynchronization();
+  useReminderTaps();
   return (
     <ScreenStack>
       <Stack.Protected guard={isOnboarded}>

@@ -7,6 +7,7 @@ import { updateReminder } from '@/database/repositories/reminderRepository';
 import type { ReminderKind } from '@/domain/reminder';
 import { SYNCHRONIZATION_DELAY_MS } from '@/hooks/reminders/createReminderSynchronizer';
 
+import { planRecipes, SOAKED_RECIPE_ID } from './reminderFixtures';
 import { renderApp, type TestApp } from './renderApp';
 import { advanceTime } from './userActions';
 
@@ -24,7 +25,10 @@ export function createPermittedScheduler(): FakeReminderScheduler {
   return scheduler;
 }
 
-/** Launches on day 9 at 13:00 with `enabledKinds` on, and waits for the first synchronisation. */
+/**
+ * Launches on day 9 at 13:00, with `enabledKinds` on and one soaking task for day 10, and waits
+ * for the first synchronisation.
+ */
 export async function renderAppWithReminders(
   enabledKinds: ReminderKind[],
   scheduler = createPermittedScheduler(),
@@ -34,6 +38,7 @@ export async function renderAppWithReminders(
     scenario: 'day-9',
     services: { reminderScheduler: scheduler },
     async prepare(transaction) {
+      await planRecipes(transaction, 10, [SOAKED_RECIPE_ID]);
       for (const kind of enabledKinds) await updateReminder(transaction, { kind, isEnabled: true });
     },
     ...options,
