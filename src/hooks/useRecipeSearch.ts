@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 
 import { fitsPreferences } from '@/domain/foodPreferences';
-import { createRecipeSearchIndex, searchRecipes } from '@/domain/recipeSearch';
+import type { IngredientsById } from '@/domain/ingredient';
+import {
+  createRecipeSearchIndex,
+  searchRecipes,
+  type RecipeSearchIndex,
+} from '@/domain/recipeSearch';
 import type { StoredRecipe } from '@/domain/recipeSummary';
 
 import { useFoodPreferences } from './queries/useFoodPreferences';
@@ -14,17 +19,24 @@ interface RecipeSearch {
   conflictingRecipeIds: ReadonlySet<string>;
 }
 
-/** Undefined while loading. The index is built only once there is a query. */
+const searchIndexesByRecipes = new WeakMap<StoredRecipe[], RecipeSearchIndex>();
+
+/** Built on the first keystroke of any search field, then shared by all of them. */
+function getSearchIndex(
+  recipes: StoredRecipe[],
+  ingredientsById: IngredientsById,
+): RecipeSearchIndex {
+  const index =
+    searchIndexesByRecipes.get(recipes) ?? createRecipeSearchIndex(recipes, ingredientsById);
+  searchIndexesByRecipes.set(recipes, index);
+  return index;
+}
+
+/** Undefined while loading. */
 export function useRecipeSearch(query: string): RecipeSearch | undefined {
   const recipes = useRecipes();
   const ingredientsById = useIngredientsById();
   const preferences = useFoodPreferences();
-  const hasQuery = query.trim() !== '';
-
-  const index = useMemo(() => {
-    if (!hasQuery || !recipes || !ingredientsById) return undefined;
-    return createRecipeSearchIndex(recipes, ingredientsById);
-  }, [hasQuery, recipes, ingredientsById]);
 
   const conflictingRecipeIds = useMemo(() => {
     if (!recipes || !ingredientsById || !preferences) return undefined;
@@ -34,6 +46,8 @@ export function useRecipeSearch(query: string): RecipeSearch | undefined {
     return new Set(conflicting.map(({ id }) => id));
   }, [recipes, ingredientsById, preferences]);
 
-  if (!recipes || !conflictingRecipeIds) return undefined;
-  return { recipes: index ? searchRecipes(index, query) : recipes, conflictingRecipeIds };
+  if (!recipes || !ingredientsById || !conflictingRecipeIds) return undefined;
+  const matches =
+    query.trim() === '' ? recipes : searchRecipes(getSearchIndex(recipes, ingredientsById), query);
+  return { recipes: matches, conflictingRecipeIds };
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/layout/NotFoundScreen';
+export { RecipesScreen as default } from '@/components/recipes/list/RecipesScreen';
