@@ -13,14 +13,21 @@ import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { loadScenario, type ScenarioName } from './scenarios';
 
 /** Stand-ins for what a browser lacks. */
-function createBrowserFakes(): Partial<Services> {
+function createBrowserFakes(scenarioName: ScenarioName | null): Partial<Services> {
   return {
     dateTimePicker: fakeDateTimePicker,
     fileTransfer: createBrowserFileTransfer(),
-    reminderScheduler: createFakeReminderScheduler(),
+    reminderScheduler: createFakeReminderScheduler(
+      scenarioName === 'notifications-denied' ? 'denied' : 'granted',
+    ),
     shareText: (text) => navigator.clipboard.writeText(text),
     haptics: { playEffect: () => undefined },
   };
+}
+
+function createScenarioFruitFacts(scenarioName: ScenarioName | null): Services['fruitFacts'] {
+  if (scenarioName === 'offline') return createFakeFruitFacts('unavailable');
+  return createFakeFruitFacts(scenarioName === 'slow-network' ? 'pending' : 'fixtures');
 }
 
 export function createDevServices(scenarioName: ScenarioName | null): Services {
@@ -37,8 +44,8 @@ export function createDevServices(scenarioName: ScenarioName | null): Services {
 
   return {
     ...deviceServices,
-    ...(Platform.OS === 'web' && createBrowserFakes()),
-    fruitFacts: createFakeFruitFacts(scenarioName === 'offline' ? 'unavailable' : 'fixtures'),
+    ...(Platform.OS === 'web' && createBrowserFakes(scenarioName)),
+    fruitFacts: createScenarioFruitFacts(scenarioName),
     openSqliteDriver,
   };
 }

@@ -8,6 +8,7 @@ import { createDefaultSettings } from '@/domain/settings';
 import type { ScenarioContext } from './scenarioContext';
 import { writeCleanse, writeLoggedCleanse } from './writeCleanse';
 import { writeGroceries } from './writeGroceries';
+import { writeStaleFruitFacts } from './writeStaleFruitFacts';
 import { writeTenYears } from './writeTenYears';
 
 async function writeDay9(context: ScenarioContext): Promise<void> {
@@ -31,7 +32,14 @@ const SCENARIOS = {
   },
   'ten-years': writeTenYears,
   /** The dev entry also makes fruit facts unavailable. */
-  offline: writeDay9,
+  async offline(context) {
+    await writeDay9(context);
+    await writeStaleFruitFacts(context);
+  },
+  /** The dev entry also leaves fruit facts pending. */
+  'slow-network': writeDay9,
+  /** The browser preview also refuses the notification permission. */
+  'notifications-denied': writeDay9,
 } satisfies Record<string, (context: ScenarioContext) => Promise<unknown>>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -9,6 +9,8 @@ export const ROUTES = {
   foodPreferences: '/food-preferences',
   plan: '/plan',
   shopping: '/shopping',
+  weighIns: '/weigh-ins',
+  cooking: (recipeId: string, servings: number) => `/cooking/${recipeId}?servings=${servings}`,
   planDay: (dayNumber: number) => `/plan-day/${dayNumber}`,
   recipe: (recipeId: string) => `/recipe/${recipeId}`,
   article: (articleId: string) => `/article/${articleId}`,

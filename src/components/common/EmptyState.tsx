@@ -60,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.card,
   },
-  text: { gap: SPACING.xs, width: '100%', maxWidth: 290 },
+  text: { gap: SPACING.xs, width: '100%', maxWidth: 264 },
   actions: { gap: SPACING.md, width: '100%', maxWidth: 270 },
 }));
