@@ -14,11 +14,17 @@ export interface ScreenState {
 }
 
 /** Longer than any animation; Reanimated's are not visible to `document.getAnimations`. */
-const ANIMATION_SETTLE_MS = 700;
+const ANIMATION_SETTLE_MS = 500;
+
+export async function waitForStableScreen(page: Page): Promise<void> {
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
+}
 
 export async function showScreenState(page: Page, state: ScreenState): Promise<void> {
   await openPreview(page, state.scenario, state.path);
   await state.reach?.(page);
-  await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await waitForStableScreen(page);
 }
