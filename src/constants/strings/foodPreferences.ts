@@ -31,26 +31,26 @@ export const EQUIPMENT_HINTS: Record<OwnableEquipmentId, string> = {
 export const FOOD_PREFERENCES_STRINGS = {
   title: 'Food preferences',
   subtitle: 'Saved as you go',
-  introduction: 'Tell me about your kitchen',
-  introductionDetail: 'I will fit the days ahead to it. Past days and logged meals never change.',
   household: {
     label: 'People to cook for',
-    hint: 'Scales your shopping and prep',
+    hint: 'Scales your shopping',
     decrease: 'Fewer people',
     increase: 'More people',
   },
   allergens: {
     title: 'Allergens to leave out',
+    hint: 'The days ahead are replanned. Past days and logged meals stay as they are.',
     notice:
       'Allergen labels come from each recipe’s ingredients. Always check the packs you buy, and anything already on your grocery list.',
   },
   dislikes: {
     title: 'Foods you dislike',
-    empty: 'Recipes that need these foods are left out of your plan.',
+    hint: 'Recipes that need these foods are left out of your plan.',
     add: 'Add a food',
     remove: (name: string) => `${name}, remove`,
     search: 'Search ingredients',
     suggestions: 'Often left out',
+    aliases: (aliases: readonly string[]) => `Also: ${aliases.join(', ')}`,
     chosenCount: (count: number) => `${count} chosen`,
     noMatch: 'No ingredient matches',
     noMatchHint: 'Check the spelling. If it is not listed, no recipe uses it.',

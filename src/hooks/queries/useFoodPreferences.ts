@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { SqlReader } from '@/database/database';
+import { replanUpcomingDays } from '@/database/planning';
 import {
   selectFoodPreferences,
   upsertFoodPreferences,
@@ -40,5 +41,16 @@ export function useDismissPreferencesPrompt(): Write {
       await upsertFoodPreferences(transaction, DEFAULT_FOOD_PREFERENCES);
     },
     changedRoots: ['foodPreferences'],
+  });
+}
+
+/** Stores the preferences and fits the upcoming days of the plan to them. */
+export function useSaveFoodPreferences(): Write<FoodPreferences> {
+  return useWrite<FoodPreferences>({
+    write: async (transaction, preferences, { currentDate }) => {
+      await upsertFoodPreferences(transaction, preferences);
+      await replanUpcomingDays(transaction, currentDate);
+    },
+    changedRoots: ['foodPreferences', 'plan'],
   });
 }

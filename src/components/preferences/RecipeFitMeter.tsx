@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
+import { RADII, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+interface RecipeFitMeterProps {
+  fitCount: number;
+  recipeCount: number;
+}
+
+/** A week of four meals a day needs this many recipes to repeat none. */
+const MIN_VARIED_RECIPE_COUNT = 28;
+
+export function RecipeFitMeter({ fitCount, recipeCount }: RecipeFitMeterProps): ReactElement {
+  const styles = useStyles();
+  const hasFewRecipes = fitCount < MIN_VARIED_RECIPE_COUNT;
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <AppText variant="label" isTabular>
+        {FOOD_PREFERENCES_STRINGS.fitCount(fitCount, recipeCount)}
+      </AppText>
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.fill,
+            hasFewRecipes && styles.lowFill,
+            { width: `${(100 * fitCount) / recipeCount}%` },
+          ]}
+        />
+      </View>
+      {hasFewRecipes && (
+        <AppText variant="footnote" color="textSecondary">
+          {FOOD_PREFERENCES_STRINGS.fewFit}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  track: { height: 6, borderRadius: RADII.round, backgroundColor: colors.control },
+  fill: { height: '100%', borderRadius: RADII.round, backgroundColor: colors.accent },
+  lowFill: { backgroundColor: colors.workout },
+}));
