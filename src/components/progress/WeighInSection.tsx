@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ROUTES } from '@/constants/routes';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import type { WeightEntry } from '@/domain/weight';
 import type { WeightHistory } from '@/hooks/queries/useProgress';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { WeighInRow } from './WeighInRow';
@@ -18,7 +21,6 @@ interface WeighInSectionProps {
 }
 
 const STRINGS = PROGRESS_STRINGS.weighIns;
-const WEIGH_INS_PATH = '/weigh-ins';
 
 export function WeighInSection({ history, onAdd, onEdit }: WeighInSectionProps): ReactElement {
   const { cleanse, range, recentWeighIns, listedEntryCount } = history;
@@ -29,7 +31,11 @@ export function WeighInSection({ history, onAdd, onEdit }: WeighInSectionProps):
       <SectionHeader title={STRINGS.title}>
         <Button label={STRINGS.add} icon="add" size="small" onPress={onAdd} />
       </SectionHeader>
-      {listedEntryCount > 0 && (
+      {listedEntryCount === 0 ? (
+        <Card>
+          <AppText color="textSecondary">{STRINGS.emptyTitle}</AppText>
+        </Card>
+      ) : (
         <RowGroup>
           {recentWeighIns.map((weighIn) => (
             <WeighInRow
@@ -44,7 +50,7 @@ export function WeighInSection({ history, onAdd, onEdit }: WeighInSectionProps):
               label={STRINGS.showAll(formatInteger(listedEntryCount))}
               variant="text"
               size="small"
-              onPress={() => router.navigate({ pathname: WEIGH_INS_PATH, params })}
+              onPress={() => router.navigate({ pathname: ROUTES.weighIns, params })}
             />
           )}
         </RowGroup>

@@ -63,16 +63,16 @@ export function SummaryScreen({ cleanseId }: SummaryScreenProps): ReactElement {
           />
         </TotalTiles>
         <DayGrid statistics={statistics} />
-        {!isCleanseOpen(statistics.cleanse) && (
-          <RowGroup>
-            <ComingOffLinkRow />
-          </RowGroup>
-        )}
         {!openCleanse && (
           <Button
             label={TODAY_STRINGS.completion.startAgain}
             onPress={() => setIsStartSheetOpen(true)}
           />
+        )}
+        {!isCleanseOpen(statistics.cleanse) && (
+          <RowGroup>
+            <ComingOffLinkRow />
+          </RowGroup>
         )}
         <ComparisonCard statistics={statistics} previousStatistics={previousStatistics} />
         <CheckInsCard statistics={statistics} onEdit={setCheckInDate} />

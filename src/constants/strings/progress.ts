@@ -47,7 +47,7 @@ export const PROGRESS_STRINGS = {
     range: 'Graph range',
     weight: 'Weight',
     emptyTitle: 'Log two weights to see your graph',
-    emptyMessage: 'Weighing in is optional, and once a week is plenty.',
+    emptyMessage: 'It is optional, and once a week is plenty.',
     weighIns: 'Weigh-ins',
     trend: (weight: string) => `${TREND_DAY_COUNT}-day trend ${weight}`,
     sample: (weight: string, date: string) => `${weight} on ${date}`,
@@ -60,7 +60,7 @@ export const PROGRESS_STRINGS = {
     beforeStart: 'Before start',
     showAll: (entryCount: string) => `Show all ${entryCount}`,
     change: (change: string) => `${change} since the one before`,
-    emptyTitle: 'No weigh-ins here',
+    emptyTitle: 'No weigh-ins here yet',
     emptyMessage: 'Add a weight whenever you like.',
   },
   totals: {
@@ -75,7 +75,7 @@ export const PROGRESS_STRINGS = {
     plannedHint: 'Opens on day 1',
     legend: 'A ring fills as you log that day’s meals.',
     day: (dayNumber: number, eatenSlotCount: number) =>
-      `${dayNumber}, day ${dayNumber}, ${eatenSlotCount} of ${MEAL_SLOTS.length} meals eaten`,
+      `${dayNumber} of ${CLEANSE_DAY_COUNT}, ${eatenSlotCount} of ${MEAL_SLOTS.length} meals eaten`,
   },
   bars: {
     glassCount: {

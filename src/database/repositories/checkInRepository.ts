@@ -38,8 +38,9 @@ export async function saveCheckIn(
   change: CheckInChange,
   currentDate: LocalDate,
 ): Promise<void> {
-  assertDateNotInFuture(change.date, currentDate);
   const storedCheckIn = await selectCheckIn(transaction, change.date);
+  // A check-in that a timezone change left in the future stays editable.
+  if (!storedCheckIn) assertDateNotInFuture(change.date, currentDate);
   await upsertCheckIns(transaction, [{ note: storedCheckIn?.note ?? null, ...change }]);
 }
 

@@ -15,7 +15,7 @@ import { selectFirstRow, type SqlReader } from '../database';
 
 const FROM_DATE_RANGE = 'FROM weight_entry WHERE date BETWEEN ? AND ?';
 const NO_ROW_LIMIT = -1;
-const RECENT_WEIGH_IN_COUNT = 3;
+const RECENT_WEIGH_IN_COUNT = 2;
 
 export interface WeightHistoryRequest {
   cleanse: Cleanse | null;

@@ -68,7 +68,7 @@ export const PROGRESS_STATES: ScreenState[] = [
     path,
     reach: (page) => tapButton(page, /^Show all/),
   },
-  { name: 'progress-weigh-ins-empty', scenario: 'not-started', path: '/weigh-ins' },
+  { name: 'progress-weigh-ins-empty', scenario: 'not-started', path: '/(progress)/weigh-ins' },
   { name: 'summary-completed', scenario: 'completed', reach: openSummary },
   { name: 'summary-abandoned', scenario: 'abandoned', path, reach: openSummary },
   { name: 'summary-day-1', scenario: 'day-1', path, reach: openSummary },
