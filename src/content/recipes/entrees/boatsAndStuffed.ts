@@ -70,7 +70,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
     illustration: {
       form: 'boats',
       baseIngredientIds: ['romaine-lettuce'],
-      toppingIngredientIds: ['sunflower-seed', 'mango', 'radish', 'cilantro', 'red-onion'],
+      toppingIngredientIds: ['mango', 'radish', 'cilantro', 'red-onion'],
     },
   },
   {
@@ -202,7 +202,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
     illustration: {
       form: 'stuffed',
       baseIngredientIds: ['red-bell-pepper'],
-      toppingIngredientIds: ['buckwheat', 'corn-cob', 'green-olive', 'parsley'],
+      toppingIngredientIds: ['corn-cob', 'green-olive', 'parsley', 'lemon'],
     },
   },
   {
@@ -268,7 +268,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
     illustration: {
       form: 'stuffed',
       baseIngredientIds: ['tomato'],
-      toppingIngredientIds: ['sunflower-seed', 'black-olive', 'caper', 'arugula'],
+      toppingIngredientIds: ['black-olive', 'celery-stalk', 'caper', 'arugula'],
     },
   },
 ];

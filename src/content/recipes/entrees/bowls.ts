@@ -248,7 +248,7 @@ export const bowlRecipes: Recipe[] = [
     ],
     storageNote: 'Keeps for 2 days in the fridge. Add the almonds and seeds as you serve it.',
     illustration: {
-      form: 'composed-bowl',
+      form: 'chopped-salad',
       baseIngredientIds: ['cauliflower', 'carrot'],
       toppingIngredientIds: ['orange', 'dried-apricot', 'almond', 'green-olive', 'mint'],
     },
@@ -315,7 +315,7 @@ export const bowlRecipes: Recipe[] = [
     storageNote: 'The buckwheat and cream keep separately for 2 days in the fridge.',
     illustration: {
       form: 'composed-bowl',
-      baseIngredientIds: ['buckwheat', 'beet'],
+      baseIngredientIds: ['buckwheat'],
       toppingIngredientIds: ['beet', 'apple', 'sauerkraut', 'dill'],
     },
   },
@@ -467,9 +467,9 @@ export const bowlRecipes: Recipe[] = [
     storageNote:
       'Keeps for 24 hours in the fridge without its topping. Stir in a splash of water before serving.',
     illustration: {
-      form: 'composed-bowl',
-      baseIngredientIds: ['buckwheat', 'cashew', 'basil'],
-      toppingIngredientIds: ['asparagus', 'arugula', 'lemon'],
+      form: 'chopped-salad',
+      baseIngredientIds: ['buckwheat'],
+      toppingIngredientIds: ['asparagus', 'arugula', 'lemon', 'black-pepper'],
     },
   },
   {
@@ -520,8 +520,8 @@ export const bowlRecipes: Recipe[] = [
     ],
     storageNote: 'Keeps for 2 days in the fridge. Add the pistachios as you serve it.',
     illustration: {
-      form: 'composed-bowl',
-      baseIngredientIds: ['parsnip', 'turmeric'],
+      form: 'chopped-salad',
+      baseIngredientIds: ['parsnip'],
       toppingIngredientIds: ['pomegranate', 'pistachio', 'carrot', 'dill'],
     },
   },

@@ -114,6 +114,7 @@ export const noodleRecipes: Recipe[] = [
         'cilantro',
         'spring-onion',
         'pumpkin-seed',
+        'lime',
       ],
     },
   },
@@ -290,7 +291,7 @@ export const noodleRecipes: Recipe[] = [
     illustration: {
       form: 'noodles',
       baseIngredientIds: ['cucumber'],
-      toppingIngredientIds: ['buckwheat', 'red-chilli', 'spring-onion', 'sesame-seed'],
+      toppingIngredientIds: ['bok-choy', 'buckwheat', 'red-chilli', 'spring-onion', 'sesame-seed'],
     },
   },
   {

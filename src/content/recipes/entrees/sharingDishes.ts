@@ -198,7 +198,7 @@ export const sharingDishRecipes: Recipe[] = [
       'The crust and cream keep separately for 2 days in the fridge. Add the topping as you serve it.',
     illustration: {
       form: 'tart',
-      baseIngredientIds: ['oat', 'cashew'],
+      baseIngredientIds: ['oat', 'walnut', 'date'],
       toppingIngredientIds: ['fig', 'fennel-bulb', 'arugula', 'thyme'],
     },
   },
@@ -358,7 +358,7 @@ export const sharingDishRecipes: Recipe[] = [
     illustration: {
       form: 'platter',
       baseIngredientIds: ['butter-lettuce'],
-      toppingIngredientIds: ['sun-dried-tomato', 'cherry-tomato', 'lemon', 'mint'],
+      toppingIngredientIds: ['cherry-tomato', 'lemon', 'mint', 'parsley'],
     },
   },
 ];

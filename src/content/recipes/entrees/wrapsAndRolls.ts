@@ -74,7 +74,7 @@ export const wrapAndRollRecipes: Recipe[] = [
     illustration: {
       form: 'wraps',
       baseIngredientIds: ['collard-leaf'],
-      toppingIngredientIds: ['pumpkin-seed', 'tomato', 'cucumber', 'tahini'],
+      toppingIngredientIds: ['tomato', 'cucumber', 'tahini'],
     },
   },
   {
@@ -190,7 +190,7 @@ export const wrapAndRollRecipes: Recipe[] = [
     ],
     storageNote: 'The filling, without its herbs, keeps for 24 hours in the fridge.',
     illustration: {
-      form: 'wraps',
+      form: 'boats',
       baseIngredientIds: ['butter-lettuce'],
       toppingIngredientIds: ['mushroom', 'buckwheat', 'mint', 'red-chilli', 'cucumber'],
     },
@@ -316,7 +316,7 @@ export const wrapAndRollRecipes: Recipe[] = [
     ],
     storageNote: 'The rolls and dip keep separately for 24 hours in the fridge.',
     illustration: {
-      form: 'rolls',
+      form: 'wraps',
       baseIngredientIds: ['napa-cabbage'],
       toppingIngredientIds: ['mango', 'carrot', 'red-bell-pepper', 'mint'],
     },

@@ -183,7 +183,7 @@ export const rootJuiceRecipes: Recipe[] = [
     illustration: {
       form: 'juice-glass',
       baseIngredientIds: ['parsnip', 'pear'],
-      toppingIngredientIds: ['pear'],
+      toppingIngredientIds: ['lemon', 'nutmeg'],
     },
   },
   {
@@ -272,7 +272,7 @@ export const rootJuiceRecipes: Recipe[] = [
     illustration: {
       form: 'juice-glass',
       baseIngredientIds: ['kohlrabi', 'green-apple'],
-      toppingIngredientIds: ['lime'],
+      toppingIngredientIds: ['green-apple', 'lime'],
     },
   },
   {

@@ -242,7 +242,7 @@ export const choppedSaladRecipes: Recipe[] = [
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['corn-cob'],
-      toppingIngredientIds: ['red-bell-pepper', 'radish', 'jalapeno', 'cilantro', 'pumpkin-seed'],
+      toppingIngredientIds: ['red-bell-pepper', 'radish', 'jalapeno', 'cilantro', 'chilli-powder'],
     },
   },
   {

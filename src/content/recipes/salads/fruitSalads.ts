@@ -89,8 +89,8 @@ export const fruitSaladRecipes: Recipe[] = [
     storageNote: 'The sliced fruit keeps 2 days in the fridge. Dress it as you serve.',
     illustration: {
       form: 'platter',
-      baseIngredientIds: ['orange'],
-      toppingIngredientIds: ['tangerine', 'dried-fig', 'almond', 'mint'],
+      baseIngredientIds: ['orange', 'tangerine'],
+      toppingIngredientIds: ['dried-fig', 'almond', 'tahini', 'cinnamon', 'mint'],
     },
   },
   {
@@ -138,7 +138,14 @@ export const fruitSaladRecipes: Recipe[] = [
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['watermelon'],
-      toppingIngredientIds: ['cantaloupe', 'cucumber', 'pumpkin-seed', 'mint'],
+      toppingIngredientIds: [
+        'cantaloupe',
+        'cucumber',
+        'pumpkin-seed',
+        'mint',
+        'chilli-powder',
+        'lime',
+      ],
     },
   },
   {

@@ -177,13 +177,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
     illustration: {
       form: 'platter',
       baseIngredientIds: ['butter-lettuce'],
-      toppingIngredientIds: [
-        'tomato',
-        'asparagus',
-        'sunflower-seed',
-        'yellow-bell-pepper',
-        'black-olive',
-      ],
+      toppingIngredientIds: ['tomato', 'asparagus', 'yellow-bell-pepper', 'black-olive', 'caper'],
     },
   },
   {
@@ -280,8 +274,8 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
     storageNote: 'Keeps 24 hours in the fridge, though the fennel loses its curl.',
     illustration: {
       form: 'platter',
-      baseIngredientIds: ['fennel-bulb'],
-      toppingIngredientIds: ['orange', 'green-olive'],
+      baseIngredientIds: ['orange'],
+      toppingIngredientIds: ['fennel-bulb', 'green-olive', 'black-pepper'],
     },
   },
 ];

@@ -357,7 +357,7 @@ export const slawRecipes: Recipe[] = [
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['celeriac'],
-      toppingIngredientIds: ['green-apple', 'caper', 'parsley'],
+      toppingIngredientIds: ['green-apple', 'caper', 'parsley', 'lemon'],
     },
   },
   {

@@ -332,7 +332,7 @@ export const greenSmoothieRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-glass',
       baseIngredientIds: ['honeydew-melon', 'avocado'],
-      toppingIngredientIds: ['basil', 'lime'],
+      toppingIngredientIds: ['honeydew-melon', 'basil', 'lime'],
     },
   },
   {
@@ -377,7 +377,7 @@ export const greenSmoothieRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-glass',
       baseIngredientIds: ['avocado'],
-      toppingIngredientIds: ['lime'],
+      toppingIngredientIds: ['avocado', 'lime'],
     },
   },
   {

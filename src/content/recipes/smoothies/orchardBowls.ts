@@ -125,7 +125,7 @@ export const orchardBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['cacao-powder', 'cherry'],
-      toppingIngredientIds: ['cherry', 'almond'],
+      toppingIngredientIds: ['cherry', 'almond', 'buckwheat'],
     },
   },
   {
@@ -193,7 +193,7 @@ export const orchardBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['peach', 'oat'],
-      toppingIngredientIds: ['raspberry', 'peach'],
+      toppingIngredientIds: ['raspberry', 'peach', 'almond'],
     },
   },
   {
@@ -368,7 +368,7 @@ export const orchardBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['banana', 'tahini'],
-      toppingIngredientIds: ['fig', 'pistachio'],
+      toppingIngredientIds: ['fig', 'pistachio', 'banana', 'tahini'],
     },
   },
 ];

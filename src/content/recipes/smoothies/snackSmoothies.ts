@@ -139,7 +139,7 @@ export const snackSmoothieRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-glass',
       baseIngredientIds: ['cantaloupe'],
-      toppingIngredientIds: ['cantaloupe'],
+      toppingIngredientIds: ['cantaloupe', 'lime'],
     },
   },
   {

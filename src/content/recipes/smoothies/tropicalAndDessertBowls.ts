@@ -68,7 +68,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['mango', 'tangerine'],
-      toppingIngredientIds: ['passion-fruit', 'goji-berry'],
+      toppingIngredientIds: ['passion-fruit', 'goji-berry', 'mango', 'hemp-seed'],
     },
   },
   {
@@ -175,7 +175,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['papaya'],
-      toppingIngredientIds: ['blackberry', 'shredded-coconut'],
+      toppingIngredientIds: ['blackberry', 'shredded-coconut', 'papaya', 'lime'],
     },
   },
   {
@@ -354,7 +354,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     illustration: {
       form: 'smoothie-bowl',
       baseIngredientIds: ['spinach', 'banana', 'mint'],
-      toppingIngredientIds: ['date', 'mint'],
+      toppingIngredientIds: ['banana', 'date', 'hemp-seed', 'mint', 'cacao-powder'],
     },
   },
 ];

@@ -44,7 +44,7 @@ export const bitesAndBars: Recipe[] = [
     illustration: {
       form: 'balls',
       baseIngredientIds: ['cacao-powder', 'date'],
-      toppingIngredientIds: ['sunflower-seed', 'pumpkin-seed'],
+      toppingIngredientIds: ['cacao-powder', 'sunflower-seed'],
     },
   },
   {
@@ -91,7 +91,7 @@ export const bitesAndBars: Recipe[] = [
     illustration: {
       form: 'balls',
       baseIngredientIds: ['carrot', 'oat'],
-      toppingIngredientIds: ['shredded-coconut', 'raisin'],
+      toppingIngredientIds: ['shredded-coconut'],
     },
   },
   {

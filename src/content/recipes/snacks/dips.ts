@@ -45,7 +45,7 @@ export const dips: Recipe[] = [
     illustration: {
       form: 'dip',
       baseIngredientIds: ['tahini', 'zucchini'],
-      toppingIngredientIds: ['carrot', 'parsley'],
+      toppingIngredientIds: ['carrot', 'parsley', 'smoked-paprika'],
     },
   },
   {

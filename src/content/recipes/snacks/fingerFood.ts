@@ -43,7 +43,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'rounds',
       baseIngredientIds: ['cucumber'],
-      toppingIngredientIds: ['cashew', 'radish', 'chive', 'caper'],
+      toppingIngredientIds: ['radish', 'chive', 'caper'],
     },
   },
   {
@@ -96,7 +96,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'rounds',
       baseIngredientIds: ['zucchini'],
-      toppingIngredientIds: ['sun-dried-tomato', 'black-olive', 'basil', 'hemp-seed'],
+      toppingIngredientIds: ['black-olive', 'basil', 'hemp-seed'],
     },
   },
   {
@@ -185,7 +185,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'boats',
       baseIngredientIds: ['celery-stalk'],
-      toppingIngredientIds: ['almond-butter', 'grape', 'sesame-seed'],
+      toppingIngredientIds: ['grape', 'sesame-seed'],
     },
   },
   {
@@ -232,7 +232,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'boats',
       baseIngredientIds: ['butter-lettuce'],
-      toppingIngredientIds: ['corn-cob', 'hemp-seed', 'spring-onion'],
+      toppingIngredientIds: ['corn-cob', 'spring-onion', 'chilli-powder'],
     },
   },
   {
@@ -279,7 +279,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'stuffed',
       baseIngredientIds: ['tomato'],
-      toppingIngredientIds: ['basil', 'pumpkin-seed', 'raisin'],
+      toppingIngredientIds: ['basil', 'pumpkin-seed'],
     },
   },
   {
@@ -326,7 +326,7 @@ export const fingerFood: Recipe[] = [
     illustration: {
       form: 'rolls',
       baseIngredientIds: ['nori-sheet'],
-      toppingIngredientIds: ['avocado', 'mango', 'cucumber', 'sesame-seed'],
+      toppingIngredientIds: ['avocado', 'mango', 'cucumber', 'watercress', 'sesame-seed'],
     },
   },
   {

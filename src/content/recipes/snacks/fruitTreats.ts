@@ -39,7 +39,7 @@ export const fruitTreats: Recipe[] = [
     illustration: {
       form: 'rounds',
       baseIngredientIds: ['apple'],
-      toppingIngredientIds: ['sunflower-seed-butter', 'goji-berry', 'pumpkin-seed'],
+      toppingIngredientIds: ['goji-berry', 'pumpkin-seed'],
     },
   },
   {
@@ -82,7 +82,7 @@ export const fruitTreats: Recipe[] = [
     illustration: {
       form: 'stuffed',
       baseIngredientIds: ['date'],
-      toppingIngredientIds: ['tahini', 'pistachio', 'orange'],
+      toppingIngredientIds: ['pistachio', 'sesame-seed'],
     },
   },
   {
@@ -220,7 +220,7 @@ export const fruitTreats: Recipe[] = [
     storageNote: 'Keeps for 24 hours in the fridge; unfilled shells keep for 3 days.',
     illustration: {
       form: 'tart',
-      baseIngredientIds: ['almond', 'date'],
+      baseIngredientIds: ['almond', 'oat', 'date'],
       toppingIngredientIds: ['raspberry', 'almond'],
     },
   },
@@ -264,7 +264,7 @@ export const fruitTreats: Recipe[] = [
     illustration: {
       form: 'mix',
       baseIngredientIds: ['pumpkin-seed', 'sunflower-seed'],
-      toppingIngredientIds: ['goji-berry', 'dried-fig', 'raisin'],
+      toppingIngredientIds: ['goji-berry', 'dried-fig', 'raisin', 'cacao-powder'],
     },
   },
 ];

@@ -203,7 +203,7 @@ export const puddings: Recipe[] = [
     illustration: {
       form: 'pudding-jar',
       baseIngredientIds: ['banana', 'tahini'],
-      toppingIngredientIds: ['sesame-seed', 'tahini'],
+      toppingIngredientIds: ['banana', 'sesame-seed', 'maple-syrup'],
     },
   },
 ];

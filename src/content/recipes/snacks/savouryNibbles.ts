@@ -47,7 +47,7 @@ export const savouryNibbles: Recipe[] = [
     illustration: {
       form: 'balls',
       baseIngredientIds: ['sunflower-seed', 'parsley'],
-      toppingIngredientIds: ['pumpkin-seed', 'parsley'],
+      toppingIngredientIds: ['parsley', 'dried-apricot', 'lemon'],
     },
   },
   {
