@@ -1,3 +1,4 @@
+import { CONTENT_VERSION } from '@/content/version';
 import { getLocalDate } from '@/domain/localDate';
 import type { TextFile } from '@/services/fileTransfer';
 
@@ -15,6 +16,8 @@ export interface Backup {
   version: typeof BACKUP_VERSION;
   /** ISO 8601 timestamp. */
   exportedAt: string;
+  /** Of the recipes and menus with which the plan was built. */
+  contentVersion: string;
   tables: UserTables;
 }
 
@@ -27,6 +30,7 @@ export async function createBackupFile(transaction: Transaction, now: Date): Pro
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt,
+    contentVersion: CONTENT_VERSION,
     tables: { ...tables, settings },
   };
   return {
@@ -36,7 +40,7 @@ export async function createBackupFile(transaction: Transaction, now: Date): Pro
   };
 }
 
-/** `backup` must come from `parseBackup`. Its newest cleanse and its plan are brought up to `now`. */
+/** `backup` must come from `parseBackup`. Its newest cleanse gets the status that `now` implies. */
 export async function restoreBackup(
   transaction: Transaction,
   backup: Backup,
@@ -44,5 +48,8 @@ export async function restoreBackup(
 ): Promise<void> {
   await replaceUserTables(transaction, backup.tables);
   await synchronizeCleanseStatus(transaction, now);
-  await replanUpcomingDays(transaction, getLocalDate(now));
+  if (backup.contentVersion !== CONTENT_VERSION) {
+    // A planned recipe may since have been retired, or have gained an allergen.
+    await replanUpcomingDays(transaction, getLocalDate(now));
+  }
 }

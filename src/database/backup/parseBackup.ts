@@ -20,6 +20,7 @@ const envelopeSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   exportedAt: timestampSchema,
+  contentVersion: z.string(),
   tables: z.partialRecord(z.enum(USER_TABLE_NAMES), z.unknown()),
 });
 

@@ -4,6 +4,7 @@ import type { UserTableName } from '@/domain/backup';
 import { ENERGY_LEVELS } from '@/domain/checkIn';
 import { CLEANSE_STATUSES } from '@/domain/cleanse';
 import { HOUSEHOLD_SIZE_RANGE, OWNABLE_EQUIPMENT_IDS } from '@/domain/foodPreferences';
+import { parseFacts } from '@/domain/fruitFacts';
 import { MAX_GROCERY_NAME_LENGTH } from '@/domain/grocery';
 import { AISLES, ALLERGENS } from '@/domain/ingredient';
 import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal';
@@ -44,18 +45,6 @@ export interface TableRules {
 }
 
 const servingsSchema = z.record(z.string(), z.number().check(z.positive()));
-const fruitPayloadSchema = z.object({
-  name: z.string(),
-  family: z.string(),
-  genus: z.string(),
-  nutritions: z.object({
-    calories: z.number(),
-    fat: z.number(),
-    sugar: z.number(),
-    carbohydrates: z.number(),
-    protein: z.number(),
-  }),
-});
 
 /**
  * No rule compares a date with today or with its cleanse's window: a clock or timezone change can
@@ -155,7 +144,7 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
   fruit_facts_cache: {
     rowSchema: z.strictObject({
       fruit_key: idSchema,
-      payload: createJsonSchema((value) => fruitPayloadSchema.safeParse(value).success),
+      payload: createJsonSchema((value) => parseFacts(value) !== null),
       fetched_at: timestampSchema,
     }),
     uniqueKeys: [['fruit_key']],
