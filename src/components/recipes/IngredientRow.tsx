@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: SPACING.sm,
   },
-  quantity: { width: 64 },
-  prominentQuantity: { width: 84 },
+  quantity: { minWidth: 68 },
+  prominentQuantity: { minWidth: 92 },
   names: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -23,7 +23,7 @@ export const FRUIT_FACTS_STRINGS = {
   staleMessage: 'These facts could not be refreshed just now.',
   nutritionCredits: {
     provider: 'Source: Fruityvice.',
-    usda: 'Figures from the USDA National Nutrient Database, as Fruityvice’s look wrong for this fruit.',
+    usda: 'Figures from the USDA National Nutrient Database, because Fruityvice has this fruit wrong.',
   },
   taxonomyCredit: 'Family and genus from Fruityvice.',
   taxonomyCorrected: 'Family and genus corrected by Upbeet.',

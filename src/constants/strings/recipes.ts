@@ -48,7 +48,7 @@ export const RECIPE_LIST_STRINGS = {
   hideName: 'Hide conflicting recipes',
   noMatch: {
     title: 'No recipes match',
-    message: 'Try another word, or look through all the recipes.',
+    message: 'Try another word or category.',
   },
   noFavourites: {
     title: 'No favourites yet',
@@ -102,9 +102,9 @@ export const RECIPE_STRINGS = {
     cancelLabel: 'Not now',
   },
   plannedCleanse: (startDate: string) => ({
-    title: `Your cleanse starts on ${startDate}`,
-    message: 'You can log meals from day 1. Until then, you can put this recipe on your plan.',
-    confirmLabel: 'Add to plan',
+    title: 'Meal logging opens on day 1',
+    message: `Your cleanse starts on ${startDate}. Until then, you can put this recipe on your plan.`,
+    confirmLabel: 'Plan this recipe',
     cancelLabel: 'Not now',
   }),
 };

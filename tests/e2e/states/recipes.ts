@@ -32,6 +32,17 @@ function scrollToHeading(page: Page, name: string): Promise<void> {
   );
 }
 
+async function excludeTreeNuts(page: Page): Promise<void> {
+  await tapButton(page, 'Food preferences');
+  await getControl(page, 'checkbox', /^Tree nuts/).tap();
+  await tapButton(page, 'Back');
+}
+
+async function showConflictingRecipes(page: Page): Promise<void> {
+  await excludeTreeNuts(page);
+  await tapButton(page, 'Show hidden recipes');
+}
+
 export const RECIPE_STATES: ScreenState[] = [
   { name: 'recipes-list', scenario: 'day-1', path: LIST_PATH, reach: addTwoFavourites },
   {
@@ -59,6 +70,22 @@ export const RECIPE_STATES: ScreenState[] = [
     async reach(page) {
       await addTwoFavourites(page);
       await toggleFavouritesFilter(page);
+    },
+  },
+  { name: 'recipes-hidden', scenario: 'day-1', path: LIST_PATH, reach: excludeTreeNuts },
+  {
+    name: 'recipes-conflicting',
+    scenario: 'day-1',
+    path: LIST_PATH,
+    reach: showConflictingRecipes,
+  },
+  {
+    name: 'recipe-conflict',
+    scenario: 'day-1',
+    path: LIST_PATH,
+    async reach(page) {
+      await showConflictingRecipes(page);
+      await tapButton(page, /^Ajo blanco/);
     },
   },
   { name: 'recipe-detail', scenario: 'day-1', path: PORRIDGE_PATH },
@@ -119,6 +146,18 @@ export const RECIPE_STATES: ScreenState[] = [
   {
     name: 'fruit-facts-unavailable',
     scenario: 'offline',
+    path: PORRIDGE_PATH,
+    reach: (page) => tapButton(page, 'Nutrition: banana'),
+  },
+  {
+    name: 'fruit-facts-stale',
+    scenario: 'offline',
+    path: getRecipePath('mango-chia-pudding'),
+    reach: (page) => tapButton(page, 'Nutrition: mango'),
+  },
+  {
+    name: 'fruit-facts-loading',
+    scenario: 'slow-network',
     path: PORRIDGE_PATH,
     reach: (page) => tapButton(page, 'Nutrition: banana'),
   },

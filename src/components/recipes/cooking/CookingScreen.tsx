@@ -46,7 +46,7 @@ export function CookingScreen({ recipeId, servings }: CookingScreenProps): React
 
   function returnToRecipe(): void {
     if (router.canGoBack()) router.back();
-    else router.replace(ROUTES.recipe(recipeId));
+    else router.replace(`/(recipes)${ROUTES.recipe(recipeId)}`, { withAnchor: true });
   }
 
   const header = (

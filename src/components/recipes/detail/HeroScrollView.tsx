@@ -62,6 +62,7 @@ export function HeroScrollView({
         {/* The page colour behind the status bar keeps the theme's status bar style legible. */}
         <LinearGradient
           colors={[colors.background, `${colors.background}00`]}
+          locations={[0.3, 1]}
           style={styles.scrim}
         />
         <Animated.View style={[styles.barFill, barStyle]} />
@@ -93,7 +94,7 @@ export function HeroScrollView({
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, backgroundColor: colors.background },
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, justifyContent: 'center' },
-  scrim: { ...StyleSheet.absoluteFill, opacity: 0.7 },
+  scrim: { ...StyleSheet.absoluteFill, opacity: 0.62 },
   barFill: {
     ...StyleSheet.absoluteFill,
     borderBottomWidth: 1,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { ROUTES } from '@/constants/routes';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { getDefaultServings } from '@/domain/servings';
 import { useFoodPreferences } from '@/hooks/queries/useFoodPreferences';
@@ -71,7 +72,7 @@ export function RecipeScreen({ recipeId }: RecipeScreenProps): ReactElement {
         />
         <MethodSection
           recipe={recipe}
-          onStartCooking={() => router.navigate(`/cooking/${recipeId}?servings=${servings}`)}
+          onStartCooking={() => router.navigate(ROUTES.cooking(recipeId, servings))}
         />
         <RecipeNotes {...sectionProps} />
       </HeroScrollView>

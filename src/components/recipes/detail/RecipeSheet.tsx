@@ -9,6 +9,7 @@ import { showSnackbar } from '@/store/snackbarStore';
 
 import { MealSheet } from '../../logging/MealSheet';
 import { StartCleanseSheet } from '../../onboarding/StartCleanseSheet';
+import { AddToPlanSheet } from '../../plan/AddToPlanSheet';
 import { FruitFactsSheet } from '../fruitFacts/FruitFactsSheet';
 
 /** A meal request holds its date, so that a sheet that is open at midnight keeps it. */
@@ -46,6 +47,6 @@ export function RecipeSheet({ request, recipe, onClose }: RecipeSheetProps): Rea
         />
       );
     case 'plan':
-      return <></>;
+      return <AddToPlanSheet recipe={recipe} onClose={onClose} />;
   }
 }
