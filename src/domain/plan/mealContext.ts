@@ -51,7 +51,9 @@ export function createMealContext(
     adjacentDayRecipes,
     weekUseCounts: countRecipeUses(weekRecipes),
     planUseCounts: countRecipeUses(planRecipes),
-    weekProduceIds: new Set(weekRecipes.flatMap(({ produceIds }) => produceIds)),
+    weekProduceIds: new Set(
+      weekRecipes.flatMap((recipe) => (recipe.fitsPreferences ? recipe.produceIds : [])),
+    ),
     canPrepareAhead: meal.dayNumber > firstUpcomingDayNumber,
   };
 }

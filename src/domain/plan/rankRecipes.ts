@@ -15,7 +15,7 @@ const COSTS = {
   otherCategory: 1,
   perPlanUse: 1,
   perWeekUse: 1.5,
-  perNewProduce: 0.6,
+  perNewProduce: 1,
   missedPreparation: 15,
   repeatRule: 30,
   missedLimit: 3,
