@@ -42,6 +42,17 @@ test('omits a recipe that has no servings', () => {
   expect(createList([createLine({ recipeId: 'juice' })])).toEqual([]);
 });
 
+test('sorts by name with the staples last', () => {
+  const lines = ['salt', 'tahini', 'miso'].map((ingredientId) =>
+    createLine({ ingredientId, unit: 'tsp' }),
+  );
+  expect(createList(lines).map(({ ingredientId }) => ingredientId)).toEqual([
+    'miso',
+    'tahini',
+    'salt',
+  ]);
+});
+
 test('omits water', () => {
   expect(createList([createLine({ ingredientId: 'water', unit: 'cup' })])).toEqual([]);
 });

@@ -62,7 +62,14 @@ function createShoppingItem(
   };
 }
 
-/** Returns one item for each ingredient, by name. Omits water and disliked optional ingredients. */
+function compareItems(first: ShoppingItem, second: ShoppingItem): number {
+  return Number(first.isStaple) - Number(second.isStaple) || (first.name < second.name ? -1 : 1);
+}
+
+/**
+ * Returns one item for each ingredient, by name with the staples last. Omits water and disliked
+ * optional ingredients.
+ */
 export function createShoppingList(
   servings: ServingsByRecipeId,
   context: ShoppingListContext,
@@ -77,7 +84,7 @@ export function createShoppingList(
     });
   return groupLinesByIngredient(scaledLines)
     .map((lines) => createShoppingItem(lines, context))
-    .sort((first, second) => (first.name < second.name ? -1 : 1));
+    .sort(compareItems);
 }
 
 export function isCheckedByDefault(item: ShoppingItem): boolean {

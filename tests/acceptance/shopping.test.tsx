@@ -51,9 +51,9 @@ test('adds a ticked staple and leaves out an unticked ingredient', async () => {
   await pressControl('checkbox', /^Maple syrup/);
   await pressButton(ADD_BUTTON);
   expect(await selectGroceryLines(app)).toEqual([
-    'Maple syrup: 2 tsp',
     'Sesame seeds: 2 tsp',
     'Tahini: 3 tbsp',
+    'Maple syrup: 2 tsp',
   ]);
 });
 
@@ -66,6 +66,15 @@ test('leaves the Today tab on its first screen', async () => {
 
 test('returns to the list when opened from the Grocery tab', async () => {
   await renderFinalDay('/(grocery)/shopping');
+  await pressButton(ADD_BUTTON);
+  expect(screen.getByRole('heading', { name: /^Grocery/ })).toBeOnTheScreen();
+  expect(router.canDismiss()).toBe(false);
+});
+
+test('lands on the list when the Grocery tab was left on another screen', async () => {
+  await renderFinalDay('/(grocery)/recipe/tahini-banana-soft-serve');
+  await openTab('Today');
+  await openShopping();
   await pressButton(ADD_BUTTON);
   expect(screen.getByRole('heading', { name: /^Grocery/ })).toBeOnTheScreen();
   expect(router.canDismiss()).toBe(false);
@@ -122,7 +131,7 @@ test('a failed write keeps the screen and its ticks', async () => {
 test('asks for days when none is selected', async () => {
   await renderFinalDay();
   await pressControl('checkbox', /^Day 28,/);
-  expect(screen.getByText('Which days are you shopping for?')).toBeOnTheScreen();
+  expect(screen.getByText('No days chosen')).toBeOnTheScreen();
 });
 
 test.each([

@@ -6,7 +6,6 @@ import { RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 
 interface RecipeFitMeterProps {
   fitCount: number;
@@ -20,7 +19,7 @@ export function RecipeFitMeter({ fitCount, recipeCount }: RecipeFitMeterProps): 
   const styles = useStyles();
   const hasFewRecipes = fitCount < MIN_VARIED_RECIPE_COUNT;
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <View aria-live="polite" style={styles.meter}>
       <AppText variant="label" isTabular>
         {FOOD_PREFERENCES_STRINGS.fitCount(fitCount, recipeCount)}
       </AppText>
@@ -38,12 +37,12 @@ export function RecipeFitMeter({ fitCount, recipeCount }: RecipeFitMeterProps): 
           {FOOD_PREFERENCES_STRINGS.fewFit}
         </AppText>
       )}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  meter: { gap: 6 },
   track: { height: 6, borderRadius: RADII.round, backgroundColor: colors.control },
   fill: { height: '100%', borderRadius: RADII.round, backgroundColor: colors.accent },
   lowFill: { backgroundColor: colors.workout },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { SHOPPING_DAY_STATUS_LABELS } from '@/constants/strings/shopping';
+import { SHOPPING_DAY_STATUS_LABELS, SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/tokens';
 import type { ShoppingDay } from '@/domain/shoppingDays';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -19,6 +19,9 @@ interface ShoppingDayCellProps {
   isSelected: boolean;
   onPress: () => void;
 }
+
+/** A larger caption does not fit a seventh of a narrow phone. */
+export const MAX_GRID_CAPTION_SCALE = 1.4;
 
 export function ShoppingDayCell({
   day: { dayNumber, status },
@@ -39,10 +42,20 @@ export function ShoppingDayCell({
       style={styles.target}
     >
       <View style={[styles.cell, isSelected && styles.selected]}>
+        {icon ? (
+          <Icon name={icon.name} size={15} color={isSelected ? 'onPrimary' : icon.color} />
+        ) : (
+          <AppText
+            variant="caption"
+            color={isSelected ? 'onPrimary' : 'textTertiary'}
+            maxFontSizeMultiplier={MAX_GRID_CAPTION_SCALE}
+          >
+            {SHOPPING_STRINGS.dayCaption}
+          </AppText>
+        )}
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} isTabular>
           {dayNumber}
         </AppText>
-        {icon && <Icon name={icon.name} size={13} color={isSelected ? 'onPrimary' : icon.color} />}
       </View>
     </Touchable>
   );
@@ -55,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 3,
     borderRadius: RADII.thumbnail,
     backgroundColor: colors.pageControl,
   },

@@ -16,7 +16,7 @@ import type { ShoppingDay } from '@/domain/shoppingDays';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
 import { AppText } from '../common/AppText';
-import { ShoppingDayCell } from './ShoppingDayCell';
+import { MAX_GRID_CAPTION_SCALE, ShoppingDayCell } from './ShoppingDayCell';
 
 interface ShoppingDayGridProps {
   days: readonly ShoppingDay[];
@@ -27,7 +27,6 @@ interface ShoppingDayGridProps {
 }
 
 const MIN_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
-const MAX_WEEKDAY_FONT_SCALE = 1.4;
 
 /** One row for each week that has a day left. */
 export function ShoppingDayGrid({
@@ -54,7 +53,7 @@ export function ShoppingDayGrid({
               variant="caption"
               color="textSecondary"
               isCentered
-              maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_GRID_CAPTION_SCALE}
               style={styles.weekday}
             >
               {

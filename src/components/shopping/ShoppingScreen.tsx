@@ -6,13 +6,13 @@ import { SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { isCheckedByDefault } from '@/domain/shoppingList';
 import { useOpenCleanse } from '@/hooks/queries/useCleanses';
 import { useAddPlanToGroceryList } from '@/hooks/queries/useShopping';
+import { useOpenGroceryList } from '@/hooks/useOpenGroceryList';
 import { useShoppingPreview } from '@/hooks/useShoppingPreview';
 
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { BackHeader } from '../layout/BackHeader';
 import { Screen } from '../layout/Screen';
-import { openGroceryList } from './openGroceryList';
 import { ShoppingDayPicker } from './ShoppingDayPicker';
 import { ShoppingItemList } from './ShoppingItemList';
 import { ShoppingSummary } from './ShoppingSummary';
@@ -25,6 +25,7 @@ interface ShoppingScreenProps {
 export function ShoppingScreen({ weekNumber }: ShoppingScreenProps): ReactElement {
   const cleanse = useOpenCleanse();
   const preview = useShoppingPreview(cleanse, weekNumber);
+  const openGroceryList = useOpenGroceryList();
   const addPlan = useAddPlanToGroceryList(openGroceryList);
   // Keyed by ingredient id, so that a choice outlives a change of days.
   const [checkOverrides, setCheckOverrides] = useState<Record<string, boolean>>({});

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { ROUTES } from '@/constants/routes';
 import { formatDayNumbers, SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { getRemainingDays } from '@/domain/shoppingDays';
+import { useOpenGroceryList } from '@/hooks/useOpenGroceryList';
 import type { ShoppingPreview } from '@/hooks/useShoppingPreview';
 
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { openGroceryList } from './openGroceryList';
 
 interface ShoppingSummaryProps {
   preview: ShoppingPreview;
@@ -19,6 +19,7 @@ interface ShoppingSummaryProps {
 
 /** The heading of the list, or the reason why the list is empty. */
 export function ShoppingSummary({ preview, weekNumber }: ShoppingSummaryProps): ReactElement {
+  const openGroceryList = useOpenGroceryList();
   const { days, selectedDays, items } = preview;
   if (items.length > 0) {
     return (

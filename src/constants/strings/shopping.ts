@@ -27,6 +27,7 @@ export const SHOPPING_STRINGS = {
   household: (householdSize: number) => `For ${formatCount(householdSize, 'person', 'people')}`,
   preferences: 'Food preferences',
   dayCount: (dayCount: number) => formatCount(dayCount, 'day'),
+  dayCaption: 'Day',
   allDays: 'The rest',
   repeatedDays: (dayNumbers: readonly number[]) =>
     `${formatDayNumbers(dayNumbers)}: you have added this food before, and it will be added again.`,
@@ -39,7 +40,7 @@ export const SHOPPING_STRINGS = {
   add: (itemCount: number) => `Add ${formatCount(itemCount, 'item')} to my list`,
   markAdded: 'I have it all already',
   markedAdded: 'Those days are marked as added',
-  noDays: { title: 'Which days are you shopping for?', message: 'Tap days above to see the list.' },
+  noDays: { title: 'No days chosen', message: 'Tap the days you are shopping for.' },
   noMeals: {
     title: 'Nothing is planned for those days',
     message: 'No recipe fits your food preferences. Loosen them to fill the plan.',
