@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '@/constants/routes';
 import { CHECK_IN_STRINGS } from '@/constants/strings/checkIn';
-import { SPACING } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import { LINKED_ARTICLE_IDS } from '@/domain/article';
 import { needsCareAdvice } from '@/domain/checkIn';
 import type { LocalDate } from '@/domain/localDate';
@@ -14,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
+import { Touchable } from '../common/Touchable';
 import { EnergyPicker } from './EnergyPicker';
 
 interface CheckInCardProps {
@@ -44,13 +45,15 @@ export function CheckInCard({ date, onEditNote }: CheckInCardProps): ReactElemen
       />
       {needsCareAdvice(selectedLevel) && (
         <Notice icon="heart" color="favourite" message={CHECK_IN_STRINGS.careAdvice}>
-          <Button
-            label={CHECK_IN_STRINGS.careLink}
-            variant="text"
-            size="small"
+          <Touchable
+            aria-label={CHECK_IN_STRINGS.careLink}
             onPress={() => router.navigate(ROUTES.article(LINKED_ARTICLE_IDS.seekCare))}
             style={styles.careLink}
-          />
+          >
+            <AppText variant="label" color="accent">
+              {CHECK_IN_STRINGS.careLink}
+            </AppText>
+          </Touchable>
         </Notice>
       )}
       {checkIn?.note && <AppText color="textSecondary">{checkIn.note}</AppText>}
@@ -87,5 +90,10 @@ const styles = StyleSheet.create({
   },
   // Text buttons have touch padding of their own.
   actions: { marginVertical: -SPACING.sm },
-  careLink: { maxWidth: '100%', marginBottom: -SPACING.sm },
+  careLink: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -SPACING.xs,
+  },
 });

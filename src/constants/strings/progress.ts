@@ -65,7 +65,7 @@ export const PROGRESS_STRINGS = {
   },
   totals: {
     weightChange: 'Since start',
-    eatenMealCount: 'Meals eaten',
+    eatenMealCount: 'Meals',
     glassCount: 'Glasses',
     workoutMinutes: 'Minutes',
   },

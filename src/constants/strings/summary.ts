@@ -43,7 +43,7 @@ export const SUMMARY_STRINGS = {
     eatenMealCount: 'Meals a day',
     glassCount: 'Glasses a day',
     workoutMinutes: 'Minutes a day',
-    energyLevel: `Energy, out of ${ENERGY_LEVELS.length}`,
+    energyLevel: `Energy (1–${ENERGY_LEVELS.length})`,
     weightChange: 'Weight change',
   },
   checkIns: {
