@@ -17,8 +17,7 @@ import { SwitchIndicator } from './SwitchIndicator';
 
 interface ReminderGroupProps {
   reminder: Reminder;
-  /** Called after the reminder has been saved as enabled. */
-  onEnabled: () => void;
+  onEnable: () => void;
 }
 
 const REMINDER_ICONS: Record<ReminderKind, { icon: IconName; color: ColorToken }> = {
@@ -27,17 +26,17 @@ const REMINDER_ICONS: Record<ReminderKind, { icon: IconName; color: ColorToken }
   preparation: { icon: 'moon', color: 'accent' },
 };
 
-export function ReminderGroup({ reminder, onEnabled }: ReminderGroupProps): ReactElement {
+export function ReminderGroup({ reminder, onEnable }: ReminderGroupProps): ReactElement {
   const { kind, isEnabled } = reminder;
   const { title, description } = REMINDER_LABELS[kind];
   const { haptics } = useServices();
   const isLargeText = useIsLargeText();
   const updateReminder = useUpdateReminder();
 
-  async function toggleReminder(): Promise<void> {
+  function toggleReminder(): void {
     haptics.playEffect('selection');
-    const isSaved = await updateReminder({ kind, isEnabled: !isEnabled });
-    if (isSaved && !isEnabled) onEnabled();
+    if (!isEnabled) onEnable();
+    void updateReminder({ kind, isEnabled: !isEnabled });
   }
 
   return (
@@ -49,7 +48,7 @@ export function ReminderGroup({ reminder, onEnabled }: ReminderGroupProps): Reac
         subtitle={description}
         leading={!isLargeText && <IconTile {...REMINDER_ICONS[kind]} />}
         trailing={<SwitchIndicator isOn={isEnabled} />}
-        onPress={() => void toggleReminder()}
+        onPress={toggleReminder}
       />
       <ControlRow label={REMINDER_STRINGS.time}>
         <TimeButton

@@ -37,7 +37,7 @@ export function RemindersScreen(): ReactElement {
           <PermissionNotice permission={permission} onPress={requestPermission} />
         )}
         {reminders.map((reminder) => (
-          <ReminderGroup key={reminder.kind} reminder={reminder} onEnabled={requestPermission} />
+          <ReminderGroup key={reminder.kind} reminder={reminder} onEnable={requestPermission} />
         ))}
         <AppText variant="footnote" color="textTertiary" isCentered>
           {REMINDER_STRINGS.footnote}
