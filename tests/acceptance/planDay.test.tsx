@@ -10,7 +10,7 @@ import type { FoodPreferences } from '@/domain/foodPreferences';
 import { parseLocalDate } from '@/domain/localDate';
 
 /** In no authored menu, because it has grapefruit. */
-const JUICE_TITLE = 'Grapefruit and rosemary juice';
+const JUICE_TITLE = 'Pink grapefruit and rosemary';
 const JUICE_URL = '/(recipes)/recipe/grapefruit-rosemary-juice';
 const CHOSEN_BREAKFAST = new RegExp(`^${JUICE_TITLE}, Breakfast · your choice`);
 
