@@ -22,6 +22,8 @@ export interface GroceryItem extends GroceryAddition {
   createdAt: string;
 }
 
+export type RecipeTitlesById = ReadonlyMap<string, string>;
+
 /** The text of the add and edit forms, as typed. */
 export interface GroceryInput {
   name: string;

@@ -1,6 +1,6 @@
 import { createGroceryItem } from '@tests/support/groceryFixtures';
 
-import { formatGroceryListText, groupItemsByAisle } from './groceryList';
+import { createGroceryListEntries, formatGroceryListText, groupItemsByAisle } from './groceryList';
 
 const foil = createGroceryItem({ name: 'Foil', quantity: null, aisle: 'other' });
 const banana = createGroceryItem({ quantity: '3 + 2' });
@@ -18,4 +18,14 @@ test('formatGroceryListText writes one line per item under its aisle', () => {
   expect(formatGroceryListText([foil, banana, kale], { title: 'Groceries', aisles })).toBe(
     'Groceries\n\nProduce\n☐ Banana: 5\n☑ Kale: 1 + 300 g\n\nOther\n☐ Foil',
   );
+});
+
+test('createGroceryListEntries returns a header before the items of each aisle', () => {
+  expect(createGroceryListEntries([foil, kale, banana])).toMatchObject([
+    { kind: 'aisle', aisle: 'produce', remainingCount: 1 },
+    { kind: 'item', item: kale, isFirst: true, isLast: false },
+    { kind: 'item', item: banana, isFirst: false, isLast: true },
+    { kind: 'aisle', aisle: 'other', remainingCount: 1 },
+    { kind: 'item', item: foil, isFirst: true, isLast: true },
+  ]);
 });

@@ -21,6 +21,13 @@ function openLink(target: string): void {
   router.push(`/${target.replace(':', '/')}`);
 }
 
+const AMOUNT_WITH_UNIT_PATTERN = /(\d) (kcal|kg|g|mg|mcg|µg|lb|oz|ml|litres?|IU|°C|°F)\b/g;
+
+/** Joins soft line breaks, and keeps an amount on one line with its unit. */
+function formatPlainText(text: string): string {
+  return text.replaceAll('\n', ' ').replace(AMOUNT_WITH_UNIT_PATTERN, '$1\u00a0$2');
+}
+
 function isSourcesHeading(token: MarkedToken): boolean {
   return token.type === 'heading' && token.text === LEARN_STRINGS.sourcesHeading;
 }
@@ -46,7 +53,7 @@ export function MarkdownText({ markdown, areLinksDisabled }: MarkdownTextProps):
           </Text>
         );
       }
-      return content ?? ('text' in token ? token.text.replaceAll('\n', ' ') : null);
+      return content ?? ('text' in token ? formatPlainText(token.text) : null);
     });
   }
 

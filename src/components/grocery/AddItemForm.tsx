@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
-import { SPACING, TYPOGRAPHY } from '@/constants/tokens';
+import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import type { GroceryChange } from '@/domain/groceryMerge';
 import { useGroceryForm } from '@/hooks/forms/useGroceryForm';
 import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
@@ -96,7 +96,9 @@ export function AddItemForm(): ReactElement {
         )}
       </View>
       {/* The line's height is reserved, so that a message does not move the rows below. */}
-      <View style={{ minHeight: TYPOGRAPHY.footnote.lineHeight * fontScale }}>
+      <View
+        style={{ minHeight: TYPOGRAPHY.footnote.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) }}
+      >
         <FieldError message={error} />
         {error === undefined && lastChange && <AddItemStatus change={lastChange} />}
       </View>
@@ -105,7 +107,7 @@ export function AddItemForm(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  form: { gap: SPACING.xs, paddingBottom: 6 },
   fields: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrapped: { flexWrap: 'wrap' },
   flexible: { flex: 1 },

@@ -18,33 +18,49 @@ interface GroceryItemTextProps {
 /** A staple can come from dozens of recipes; the edit sheet lists them all. */
 const MAX_LISTED_SOURCE_COUNT = 3;
 
+const MAX_SIDE_QUANTITY_LENGTH = 18;
+
+function isLongQuantity(quantity: string | null): boolean {
+  return quantity !== null && quantity.length > MAX_SIDE_QUANTITY_LENGTH;
+}
+
 export function GroceryItemText({ item, total, sourceTitles }: GroceryItemTextProps): ReactElement {
   const isLargeText = useIsLargeText();
   const color = item.checked ? 'textTertiary' : 'text';
   const listedTitles = sourceTitles.slice(0, MAX_LISTED_SOURCE_COUNT);
-  const lineStyle = !isLargeText && styles.line;
-  const startStyle = !isLargeText && styles.start;
-  const endStyle = !isLargeText && styles.end;
+  const amount = total ?? item.quantity;
+
+  // A long quantity goes on a line of its own, where it has the full width.
+  const isAmountStacked = isLargeText || isLongQuantity(amount);
+  const isDetailStacked = isLargeText || isLongQuantity(item.quantity);
   return (
     <View style={styles.text}>
-      <View style={lineStyle}>
-        <AppText variant="label" color={color} style={[startStyle, item.checked && styles.checked]}>
+      <View style={!isAmountStacked && styles.line}>
+        <AppText
+          variant="label"
+          color={color}
+          style={[!isAmountStacked && styles.start, item.checked && styles.checked]}
+        >
           {item.name}
         </AppText>
-        {item.quantity !== null && (
-          <AppText variant="label" color={color} style={endStyle}>
-            {total ?? item.quantity}
+        {amount !== null && (
+          <AppText
+            variant="label"
+            color={isAmountStacked && !item.checked ? 'accent' : color}
+            style={!isAmountStacked && styles.end}
+          >
+            {amount}
           </AppText>
         )}
       </View>
-      <View style={lineStyle}>
+      <View style={isDetailStacked ? styles.reversed : styles.line}>
         {listedTitles.length > 0 && (
-          <AppText variant="footnote" color="textTertiary" style={startStyle}>
+          <AppText variant="footnote" color="textTertiary" style={!isDetailStacked && styles.start}>
             {GROCERY_STRINGS.sources(listedTitles, sourceTitles.length - listedTitles.length)}
           </AppText>
         )}
         {total !== null && (
-          <AppText variant="footnote" color="textTertiary" style={endStyle}>
+          <AppText variant="footnote" color="textTertiary" style={!isDetailStacked && styles.end}>
             {item.quantity}
           </AppText>
         )}
@@ -55,8 +71,9 @@ export function GroceryItemText({ item, total, sourceTitles }: GroceryItemTextPr
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },
+  checked: { textDecorationLine: 'line-through' },
+  reversed: { flexDirection: 'column-reverse' },
   line: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.md },
   start: { flex: 1 },
   end: { maxWidth: '50%', textAlign: 'right' },
-  checked: { textDecorationLine: 'line-through' },
 });

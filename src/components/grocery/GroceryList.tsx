@@ -2,8 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RecipeTitlesById } from '@/database/repositories/groceryRepository';
-import type { GroceryItem } from '@/domain/grocery';
+import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery';
 import {
   countCheckedItems,
   createGroceryListEntries,

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { RADII, SPACING } from '@/constants/tokens';
-import type { RecipeTitlesById } from '@/database/repositories/groceryRepository';
-import type { GroceryItem } from '@/domain/grocery';
+import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery';
 import { getQuantityTotal } from '@/domain/quantityTotal';
 import { useDeleteGroceryItem, useSetGroceryItemChecked } from '@/hooks/queries/useGrocery';
 import { useServices } from '@/hooks/useServices';

@@ -22,13 +22,12 @@ export function ArticleScreen({ articleId }: ArticleScreenProps): ReactElement {
   const article = useArticle(articleId);
   if (article === null) return <NotFoundScreen />;
   return (
-    <Screen header={<BackHeader />}>
+    <Screen
+      header={<BackHeader subtitle={article && LEARN_TOPIC_STRINGS[article.section].title} />}
+    >
       {article && (
         <ScrollContent>
           <View style={styles.titles}>
-            <AppText variant="overline" color="textSecondary">
-              {LEARN_TOPIC_STRINGS[article.section].title}
-            </AppText>
             <AppText role="heading" variant="largeTitle">
               {article.title}
             </AppText>

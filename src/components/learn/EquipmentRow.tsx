@@ -15,8 +15,14 @@ interface EquipmentRowProps {
 
 export function EquipmentRow({ item }: EquipmentRowProps): ReactElement {
   const styles = useStyles();
+  const status = item.isEssential ? LEARN_STRINGS.essential : LEARN_STRINGS.optional;
   return (
-    <View accessible style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={[item.name, status, item.purpose].join(', ')}
+      style={styles.row}
+    >
       <View style={styles.titleLine}>
         <AppText variant="label" style={styles.name}>
           {item.name}
@@ -24,7 +30,7 @@ export function EquipmentRow({ item }: EquipmentRowProps): ReactElement {
         <View style={styles.badge}>
           {item.isEssential && <Icon name="star" size={12} color="success" />}
           <AppText variant="smallLabel" color={item.isEssential ? 'success' : 'textTertiary'}>
-            {item.isEssential ? LEARN_STRINGS.essential : LEARN_STRINGS.optional}
+            {status}
           </AppText>
         </View>
       </View>

@@ -15,7 +15,7 @@ export const GROCERY_STRINGS = {
   deleted: 'Item deleted',
   cleared: (itemCount: number) => `Cleared ${formatCount(itemCount, 'item')}`,
   emptyOverline: 'Nothing to buy',
-  allCheckedOverline: 'All ticked off',
+  allCheckedOverline: 'All done',
   remainingOverline: (remainingCount: number, itemCount: number) =>
     `${remainingCount} of ${itemCount} left`,
   remaining: (remainingCount: number) => `${remainingCount} left`,

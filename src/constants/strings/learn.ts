@@ -3,7 +3,7 @@ import { formatCount } from './common';
 export const LEARN_TOPIC_STRINGS = {
   essential: {
     title: 'Essential info',
-    summary: 'What raw means, who it suits and how to stay well',
+    summary: 'What it is, who it suits, how to stay well',
     introduction: 'Read these before day 1, and come back whenever you are unsure.',
   },
   living: {

@@ -1,4 +1,9 @@
-import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery';
+import type {
+  GroceryAddition,
+  GroceryInput,
+  GroceryItem,
+  RecipeTitlesById,
+} from '@/domain/grocery';
 import { applyGroceryEdit } from '@/domain/groceryAdditions';
 import {
   getGroceryReversal,
@@ -22,8 +27,6 @@ export interface GroceryEdit extends GroceryInput {
 }
 
 export type GroceryCheck = Pick<GroceryItem, 'id' | 'checked'>;
-
-export type RecipeTitlesById = ReadonlyMap<string, string>;
 
 const GROCERY_COLUMNS = `id, sequence_number AS sequenceNumber, name, quantity, aisle,
   source_recipe_ids_json AS sourceRecipeIdsJson, checked, created_at AS createdAt`;

@@ -15,10 +15,14 @@ import {
   upsertGroceryItems,
   type GroceryCheck,
   type GroceryEdit,
-  type RecipeTitlesById,
 } from '@/database/repositories/groceryRepository';
 import { selectIngredientsById } from '@/database/repositories/recipeRepository';
-import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery';
+import type {
+  GroceryAddition,
+  GroceryInput,
+  GroceryItem,
+  RecipeTitlesById,
+} from '@/domain/grocery';
 import { createManualGroceryAddition } from '@/domain/groceryAdditions';
 import type { GroceryChange, GroceryReceipt } from '@/domain/groceryMerge';
 import { showSnackbar } from '@/store/snackbarStore';

@@ -1,13 +1,29 @@
-import type { ScreenState } from '../support/screenState';
+import type { Page } from '@playwright/test';
+
+import { tapButton } from '../support/preview';
+import { waitForStableScreen, type ScreenState } from '../support/screenState';
+
+const LEARN_INDEX = { scenario: 'day-1', path: '/learn' } as const;
+
+/** Taps each button in turn, starting from the index. */
+function createLearnState(name: string, ...buttonNames: RegExp[]): ScreenState {
+  async function reach(page: Page): Promise<void> {
+    for (const buttonName of buttonNames) {
+      await waitForStableScreen(page);
+      await tapButton(page, buttonName);
+    }
+  }
+  return { name, ...LEARN_INDEX, reach };
+}
 
 export const LEARN_STATES: ScreenState[] = [
-  { name: 'learn-index', scenario: 'day-1', path: '/learn' },
-  { name: 'learn-essential', scenario: 'day-1', path: '/topic/essential' },
-  { name: 'learn-living', scenario: 'day-1', path: '/topic/living' },
-  { name: 'learn-detox', scenario: 'day-1', path: '/topic/detox' },
-  { name: 'learn-nutrients', scenario: 'day-1', path: '/topic/nutrients' },
-  { name: 'learn-equipment', scenario: 'day-1', path: '/topic/equipment' },
-  { name: 'learn-article', scenario: 'day-1', path: '/article/what-the-cleanse-is' },
-  { name: 'learn-article-nutrient', scenario: 'day-1', path: '/article/calcium' },
-  { name: 'learn-article-unknown', scenario: 'day-1', path: '/article/unknown' },
+  { name: 'learn-index', ...LEARN_INDEX },
+  createLearnState('learn-essential', /^Essential info/),
+  createLearnState('learn-living', /^Healthy living tips/),
+  createLearnState('learn-detox', /^Detox tips/),
+  createLearnState('learn-nutrients', /^Essential nutrients/),
+  createLearnState('learn-equipment', /^Recommended equipment/),
+  createLearnState('learn-article', /^Essential info/, /^What this cleanse is/),
+  createLearnState('learn-article-nutrient', /^Essential nutrients/, /^Calcium/),
+  { name: 'learn-article-unknown', scenario: 'day-1', path: '/(today)/article/unknown' },
 ];
