@@ -24,7 +24,7 @@ import { BackHeader } from '../layout/BackHeader';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { DislikesSection } from './DislikesSection';
-import { OptionCard } from './OptionCard';
+import { PreferenceToggle } from './PreferenceToggle';
 import { PreferenceSection } from './PreferenceSection';
 import { RecipeFitMeter } from './RecipeFitMeter';
 
@@ -60,7 +60,7 @@ export function FoodPreferencesScreen(): ReactElement {
         </Card>
         <PreferenceSection title={STRINGS.allergens.title} hint={STRINGS.allergens.hint}>
           {ALLERGENS.map((allergen) => (
-            <OptionCard
+            <PreferenceToggle
               key={allergen}
               title={ALLERGEN_LABELS[allergen]}
               hint={ALLERGEN_HINTS[allergen]}
@@ -78,7 +78,7 @@ export function FoodPreferencesScreen(): ReactElement {
         />
         <PreferenceSection title={STRINGS.equipment.title} hint={STRINGS.equipment.hint}>
           {OWNABLE_EQUIPMENT_IDS.map((id) => (
-            <OptionCard
+            <PreferenceToggle
               key={id}
               title={EQUIPMENT_LABELS[id]}
               hint={EQUIPMENT_HINTS[id]}

@@ -9,7 +9,7 @@ import { pageStyles } from '../layout/pageStyles';
 interface PreferenceSectionProps {
   title: string;
   hint: string;
-  /** Option cards or chips, laid out in a wrapping row. */
+  /** Toggles or chips, laid out in a wrapping row. */
   children: ReactNode;
 }
 

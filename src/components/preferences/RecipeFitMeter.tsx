@@ -42,7 +42,13 @@ export function RecipeFitMeter({ fitCount, recipeCount }: RecipeFitMeterProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  meter: { gap: 6 },
+  meter: {
+    gap: 6,
+    marginTop: -SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   track: { height: 6, borderRadius: RADII.round, backgroundColor: colors.control },
   fill: { height: '100%', borderRadius: RADII.round, backgroundColor: colors.accent },
   lowFill: { backgroundColor: colors.workout },

@@ -10,18 +10,13 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 
 import { Checkbox } from '../common/Checkbox';
-import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { RecipeThumbnail } from '../common/RecipeThumbnail';
 
 interface PreparationTaskRowProps {
   task: PreparationTask;
   householdSize: number;
 }
-
-const METHOD_ICONS = {
-  soak: { icon: 'moon', color: 'workout' },
-  freeze: { icon: 'snow', color: 'water' },
-} as const;
 
 export function PreparationTaskRow({ task, householdSize }: PreparationTaskRowProps): ReactElement {
   const unitSystem = useAppSettingsStore((settings) => settings.unitSystem);
@@ -38,7 +33,7 @@ export function PreparationTaskRow({ task, householdSize }: PreparationTaskRowPr
       title={title}
       titleColor={task.isCompleted ? 'textTertiary' : 'text'}
       subtitle={task.instruction}
-      leading={!isLargeText && <IconTile {...METHOD_ICONS[task.method]} />}
+      leading={!isLargeText && <RecipeThumbnail recipeId={task.recipeId} />}
       action={
         <Checkbox
           label={PREPARATION_STRINGS.done(title, task.recipeTitle)}

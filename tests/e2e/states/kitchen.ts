@@ -24,6 +24,10 @@ async function addAndReturn(page: Page): Promise<void> {
   await tapButton(page, /^Shop for/);
 }
 
+function waitForList(page: Page): Promise<void> {
+  return getControl(page, 'button', /^Add \d+ items/).waitFor();
+}
+
 function scrollToText(page: Page, text: string): Promise<void> {
   return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
@@ -68,8 +72,8 @@ export const KITCHEN_STATES: ScreenState[] = [
       await scrollToText(page, 'Prepare tonight');
     },
   },
-  { name: 'shopping-week', ...SHOPPING },
-  { name: 'shopping-not-started', ...SHOPPING, scenario: 'not-started' },
+  { name: 'shopping-week', ...SHOPPING, reach: waitForList },
+  { name: 'shopping-not-started', ...SHOPPING, scenario: 'not-started', reach: waitForList },
   { name: 'shopping-no-days', ...SHOPPING, reach: (page) => tapCheckbox(page, '7 days') },
   {
     name: 'shopping-staples',

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-interface OptionCardProps {
+interface PreferenceToggleProps {
   title: string;
   hint: string;
   /** Whether selecting the option takes something out of the plan or allows it. */
@@ -25,13 +25,13 @@ const SELECTED_MARKS = {
 const UNSELECTED_MARK = { name: 'ellipse-outline', color: 'textTertiary' } as const;
 
 /** A toggle that takes half of a wrapping row, or all of it when the text is large. */
-export function OptionCard({
+export function PreferenceToggle({
   title,
   hint,
   effect,
   isSelected,
   onPress,
-}: OptionCardProps): ReactElement {
+}: PreferenceToggleProps): ReactElement {
   const colors = useThemeColors();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
