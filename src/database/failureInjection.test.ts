@@ -5,12 +5,15 @@ import {
   SAMPLE_BACKUP_TEXT,
 } from '@tests/support/backupFixtures';
 import type { InstrumentedDriver } from '@tests/support/instrumentedDriver';
-import { createEmptyDriver, createSeededDriver } from '@tests/support/testDatabase';
+import {
+  createEmptyDriver,
+  createSeededDriver,
+  openTestDatabase,
+} from '@tests/support/testDatabase';
 
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
-import { openDatabase } from './openDatabase';
 import { eraseUserTables } from './userTables';
 
 const NOW = new Date('2027-03-09T13:00');
@@ -41,7 +44,7 @@ async function failEachStatement(
 
 async function createLoggedDatabase() {
   const driver = await createSeededDriver();
-  const database = await openDatabase(driver);
+  const database = await openTestDatabase(driver);
   await loadScenario(database, 'day-9', NOW);
   return { driver, database, expectedTables: await readUserTables(database) };
 }

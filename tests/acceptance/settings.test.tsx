@@ -65,6 +65,17 @@ describe('preferences', () => {
   });
 });
 
+test.each([
+  [/^Food preferences, All recipes/, 'Food preferences'],
+  [/^Reminders/, 'Reminders'],
+])('the row %s opens the screen "%s"', async (rowName, expectedHeading) => {
+  await renderApp({ scenario: 'day-1', initialUrl });
+
+  await pressButton(rowName);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
 describe('start date', () => {
   test('activates a planned cleanse that is moved to today', async () => {
     await renderApp({ scenario: 'planned' });

@@ -6,14 +6,17 @@ import {
   restoreBackupText,
   SAMPLE_BACKUP_TEXT,
 } from '@tests/support/backupFixtures';
-import { createSeededDriver, createTestDatabase } from '@tests/support/testDatabase';
+import {
+  createSeededDriver,
+  createTestDatabase,
+  openTestDatabase,
+} from '@tests/support/testDatabase';
 import { userTablesArbitrary } from '@tests/support/userTablesArbitrary';
 import * as fc from 'fast-check';
 
 import { createDefaultSettings } from '@/domain/settings';
 
 import type { Database } from '../database';
-import { openDatabase } from '../openDatabase';
 import { selectNewestCleanse } from '../repositories/cleanseRepository';
 import { updateSettings } from '../repositories/settingsRepository';
 import { countUserRows, eraseUserTables, replaceUserTables } from '../userTables';
@@ -109,7 +112,7 @@ test('completes a cleanse that was active in an old backup', async () => {
 
 test('restores ten years of data in fewer than 100 statements', async () => {
   const driver = await createSeededDriver();
-  const database = await openDatabase(driver);
+  const database = await openTestDatabase(driver);
   await loadScenario(database, 'ten-years', NOW);
   const { text } = await exportBackup(database);
   driver.statements.length = 0;

@@ -22,7 +22,6 @@ async function pickLateStartDate(page: Page): Promise<void> {
 async function exportBackup(page: Page): Promise<void> {
   await tapButton(page, /^Export backup/);
   await page.getByText(/^Last exported/).waitFor();
-  await page.getByText(/^Version/).scrollIntoViewIfNeeded();
 }
 
 export const SETTINGS_STATES: ScreenState[] = [
@@ -31,6 +30,12 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings-water-caution', scenario: 'planned', path, reach: raiseWaterGoal },
   { name: 'settings-start-date-error', scenario: 'planned', path, reach: pickLateStartDate },
   { name: 'settings-exported', scenario: 'day-9', path, reach: exportBackup },
+  {
+    name: 'settings-end',
+    scenario: 'day-1',
+    path,
+    reach: (page) => page.getByText(/^Version/).scrollIntoViewIfNeeded(),
+  },
   {
     name: 'settings-abandon',
     scenario: 'day-9',
