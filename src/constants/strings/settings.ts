@@ -38,7 +38,7 @@ export const SETTINGS_STRINGS = {
     done: 'Cleanse ended. Your logs are kept in Progress.',
   },
   dataFootnote:
-    'Upbeet has no account, so your data lives on this phone. Keep a backup somewhere else in case you lose or change it.',
+    'Upbeet has no account, so your data lives on this phone. Keep a backup somewhere else too.',
   about: 'About Upbeet',
   aboutHint: 'Content, privacy and credits',
   version: (version: string) => `Version ${version}`,
