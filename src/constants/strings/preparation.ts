@@ -11,6 +11,6 @@ export const PREPARATION_STRINGS = {
     completedCount === taskCount ? 'Ready for tomorrow' : `${completedCount} of ${taskCount} done`,
   task: (method: AdvancePreparation['method'], ingredientPhrase: string) =>
     `${METHOD_VERBS[method]} ${ingredientPhrase}`,
-  recipe: (recipeTitle: string) => `Tomorrow: ${recipeTitle}`,
+  recipe: (recipeTitle: string) => `For ${recipeTitle}`,
   done: (task: string, recipeTitle: string) => `Done: ${task} for ${recipeTitle}`,
 };
