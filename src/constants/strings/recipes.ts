@@ -4,6 +4,7 @@ import type { SafetyNoteId } from '@/domain/foodSafety';
 import type { RecipeCategory } from '@/domain/recipe';
 
 import { formatCount } from './common';
+import { MEAL_STRINGS } from './meals';
 
 function formatLeadTime(leadMinutes: number): string {
   return formatCount(Math.ceil(leadMinutes / minutesInHour), 'hour');
@@ -39,7 +40,7 @@ export const RECIPE_LIST_STRINGS = {
   favourite: (title: string) => `Favourite: ${title}`,
   favouriteRemoved: 'Removed from your favourites',
   conflict: 'Conflicts with your preferences',
-  hiddenCount: (count: number) => `${formatCount(count, 'recipe')} hidden by your food preferences`,
+  hiddenCount: MEAL_STRINGS.sheet.hiddenRecipes,
   conflictCount: (count: number) =>
     `${formatCount(count, 'recipe conflicts', 'recipes conflict')} with your food preferences`,
   show: 'Show',

@@ -72,6 +72,6 @@ export function CookingStepView({
 const styles = StyleSheet.create({
   content: { gap: SPACING.xxl },
   group: { gap: SPACING.sm },
-  instruction: { fontFamily: FONT_FAMILIES.regular, fontSize: 26, lineHeight: 35 },
+  instruction: { fontFamily: FONT_FAMILIES.regular, lineHeight: 33 },
   ingredient: { paddingHorizontal: SPACING.lg },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ALLERGEN_LABELS, EQUIPMENT_LABELS } from '@/constants/strings/common';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { RADII } from '@/constants/tokens';
 import { getRecipeConflicts, type FoodPreferences } from '@/domain/foodPreferences';
-import { getIngredient } from '@/domain/ingredient';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Notice } from '../../common/Notice';
+import { describeConflicts } from '../describeConflicts';
 import type { RecipeSectionProps } from './recipeSectionProps';
 
 interface ConflictNoticeProps extends RecipeSectionProps {
@@ -24,16 +23,7 @@ export function ConflictNotice({
 }: ConflictNoticeProps): ReactElement | null {
   const styles = useStyles();
   const conflicts = getRecipeConflicts(recipe, preferences, ingredientsById);
-  const allergens = conflicts.allergens.map((allergen) => ALLERGEN_LABELS[allergen]);
-  const dislikes = conflicts.dislikedIngredientIds.map(
-    (id) => getIngredient(ingredientsById, id).pluralName,
-  );
-  const equipment = conflicts.missingEquipmentIds.map((id) => EQUIPMENT_LABELS[id]);
-  const reasons = [
-    allergens.length > 0 && STRINGS.allergens(allergens),
-    dislikes.length > 0 && STRINGS.dislikes(dislikes),
-    equipment.length > 0 && STRINGS.equipment(equipment),
-  ].filter(Boolean);
+  const reasons = describeConflicts(conflicts, ingredientsById);
   if (reasons.length === 0) return null;
 
   return (

@@ -69,7 +69,7 @@ export function HeroScrollView({
         <View style={[pageStyles.column, styles.controls]}>
           <BackButton variant="onImage" />
           <Animated.View aria-hidden style={[styles.title, barStyle]}>
-            <AppText variant="subheading" numberOfLines={1}>
+            <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1}>
               {title}
             </AppText>
           </Animated.View>
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, marginLeft: SPACING.xs },
   image: { backgroundColor: colors.control },
   panel: {
     marginTop: -SPACING.xl,

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   },
   stackedTarget: { flexDirection: 'column', alignItems: 'stretch', paddingLeft: SPACING.md },
   text: { flexShrink: 1, gap: 2 },
-  conflict: { flexDirection: 'row', gap: SPACING.xs },
+  conflict: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   conflictText: { flexShrink: 1 },
 });
