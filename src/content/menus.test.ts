@@ -1,6 +1,6 @@
 import { AUTHORED_MENU, createContentCatalog } from '@tests/support/planFixtures';
 
-import { CLEANSE_DAY_COUNT, CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
+import { CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
 import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/foodSafety';
 import { MEAL_SLOTS } from '@/domain/mealSlot';
 import { createIntegerSequence } from '@/domain/numbers';
@@ -13,12 +13,11 @@ import {
   type DayLimitId,
 } from '@/domain/plan/menuRules';
 import { findMealRecipe, getMealRecipes, type PlanRecipe } from '@/domain/plan/planCatalog';
-import { getMealsOfDay } from '@/domain/plan/planMeal';
+import { getMealsOfDay, PLAN_DAY_NUMBERS } from '@/domain/plan/planMeal';
 import { needsOnlyBasicEquipment } from '@/domain/recipe';
 
 import { dayMenus } from './menus';
 
-const DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 const WEEK_NUMBERS = createIntegerSequence(1, CLEANSE_WEEK_COUNT);
 const catalog = createContentCatalog();
 
@@ -32,7 +31,7 @@ function getWeekRecipes(weekNumber: number): PlanRecipe[] {
 }
 
 function findDays(predicate: (recipes: PlanRecipe[], dayNumber: number) => boolean): number[] {
-  return DAY_NUMBERS.filter((dayNumber) => predicate(getDayRecipes(dayNumber), dayNumber));
+  return PLAN_DAY_NUMBERS.filter((dayNumber) => predicate(getDayRecipes(dayNumber), dayNumber));
 }
 
 function findRecipeIds(
@@ -56,7 +55,7 @@ describe('the daily menus', () => {
 
   it('fill all four slots, in slot order', () => {
     const slotOrders = dayMenus.map((meals) => [...new Set(meals.map(({ slot }) => slot))]);
-    expect(slotOrders).toEqual(DAY_NUMBERS.map(() => MEAL_SLOTS));
+    expect(slotOrders).toEqual(PLAN_DAY_NUMBERS.map(() => MEAL_SLOTS));
   });
 
   it('have four or five different recipes a day', () => {
@@ -68,14 +67,14 @@ describe('the daily menus', () => {
   });
 
   it('keep the daily food safety limits', () => {
-    const exceededFoodIds = DAY_NUMBERS.flatMap((dayNumber) =>
+    const exceededFoodIds = PLAN_DAY_NUMBERS.flatMap((dayNumber) =>
       getExceededDailyLimitIds(getDayRecipes(dayNumber).map((recipe) => recipe.limitedFoodAmounts)),
     );
     expect(exceededFoodIds).toEqual([]);
   });
 
   it('have no high-oxalate drinks on consecutive days', () => {
-    const dayNumbers = DAY_NUMBERS.filter(
+    const dayNumbers = PLAN_DAY_NUMBERS.filter(
       (dayNumber) => getDayNotes(AUTHORED_MENU, dayNumber, catalog).hasConsecutiveOxalateDrinks,
     );
     expect(dayNumbers).toEqual([]);

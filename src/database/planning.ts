@@ -5,6 +5,7 @@ import { buildDefaultPlan, updatePlan } from '@/domain/plan/buildPlan';
 import { createPlanCatalog } from '@/domain/plan/planCatalog';
 import {
   applyMealChoice,
+  getChangedDayMeals,
   getFirstUpcomingDayNumber,
   getMealsOfDay,
   type MealChoice,
@@ -55,7 +56,7 @@ async function replanCleanses(
     const storedPlan = await selectPlanMeals(transaction, cleanseId);
     const firstUpcomingDayNumber = getFirstUpcomingDayNumber(cleanse, currentDate);
     const plan = updatePlan({ storedPlan, defaultPlan, firstUpcomingDayNumber }, catalog);
-    await replacePlanDays(transaction, cleanseId, plan);
+    await replacePlanDays(transaction, cleanseId, getChangedDayMeals(storedPlan, plan));
   }
 }
 

@@ -1,13 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { screen as routerScreen } from 'expo-router/testing-library';
 import { createPreferences } from '@tests/support/planFixtures';
 import { renderApp } from '@tests/support/renderApp';
 import { pressButton, pressControl } from '@tests/support/userActions';
+import { screen, type renderRouter } from 'expo-router/testing-library';
 
 import type { Transaction } from '@/database/database';
 import { replanUpcomingDays } from '@/database/planning';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
 import { parseLocalDate } from '@/domain/localDate';
+
+type RouterScreen = ReturnType<typeof renderRouter>;
 
 const PLAN_URL = '/(today)/plan';
 
@@ -51,7 +52,7 @@ describe('Your plan', () => {
     await renderApp({ scenario: 'day-9', initialUrl: PLAN_URL });
     await pressControl('radio', weekLabel);
     await pressButton('Shop for my plan');
-    expect(routerScreen).toHavePathnameWithParams(expectedPath);
+    expect((screen as RouterScreen).getPathnameWithParams()).toBe(expectedPath);
   });
 
   it('opens a day from its card', async () => {

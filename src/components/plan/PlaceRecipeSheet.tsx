@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { COMMON_STRINGS, joinDetails, MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
@@ -30,6 +30,9 @@ interface PlaceRecipeSheetProps {
 
 const STRINGS = PLAN_STRINGS.add;
 
+/** In a shorter window, a notice in the footer would cover the options. */
+const MIN_FOOTER_NOTICE_HEIGHT = 720;
+
 /** Chooses the day and the meal that `recipe` replaces. */
 export function PlaceRecipeSheet({
   recipe,
@@ -38,6 +41,8 @@ export function PlaceRecipeSheet({
   onClose,
 }: PlaceRecipeSheetProps): ReactElement {
   const sheet = useSheet(onClose);
+  const { height, fontScale } = useWindowDimensions();
+  const isNoticeInFooter = height / fontScale >= MIN_FOOTER_NOTICE_HEIGHT;
   const { formatDate } = useRegionFormat();
   const { firstUpcomingDayNumber, currentDayNumber, getDayDate } = usePlanCalendar();
   const choosePlanMeal = useChoosePlanMeal();
@@ -54,6 +59,10 @@ export function PlaceRecipeSheet({
     meals.find(({ position }) => position === chosenPosition) ??
     meals.find(({ slot }) => recipe.slots.includes(slot));
   const choice = { dayNumber, position: replacedMeal?.position ?? 0, recipeId: recipe.id };
+  // Below the options, so that they do not move when a choice adds or removes it.
+  const notice = (
+    <DayNotesNotice notes={getDayNotes(applyMealChoice(plan, choice), dayNumber, catalog)} />
+  );
 
   async function saveChoice(): Promise<void> {
     if (await choosePlanMeal({ ...choice, recipeTitle: recipe.title })) await sheet.close();
@@ -65,14 +74,18 @@ export function PlaceRecipeSheet({
       title={STRINGS.title}
       subtitle={recipe.title}
       isFullHeight
-      footer={<Button label={STRINGS.save(dayNumber)} onPress={saveChoice} />}
+      footer={
+        <>
+          {isNoticeInFooter && notice}
+          <Button label={STRINGS.save(dayNumber)} onPress={saveChoice} />
+        </>
+      }
     >
       <PlanDayPicker
         dayNumber={dayNumber}
         firstUpcomingDayNumber={firstUpcomingDayNumber}
         onChange={setChosenDayNumber}
       />
-      <DayNotesNotice notes={getDayNotes(applyMealChoice(plan, choice), dayNumber, catalog)} />
       <View>
         <GroupLabel>
           {joinDetails(
@@ -97,6 +110,7 @@ export function PlaceRecipeSheet({
           ))}
         </View>
       </View>
+      {!isNoticeInFooter && notice}
     </Sheet>
   );
 }

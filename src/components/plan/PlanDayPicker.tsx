@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
-import { CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
+import { CLEANSE_WEEK_COUNT, DAYS_PER_WEEK, getCleanseWeekNumber } from '@/domain/cleanse';
 import { getWeekDayNumbers } from '@/domain/plan/planMeal';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
@@ -24,6 +25,7 @@ export function PlanDayPicker({
   onChange,
 }: PlanDayPickerProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const weekNumber = getCleanseWeekNumber(dayNumber);
   const firstWeekNumber = getCleanseWeekNumber(firstUpcomingDayNumber);
 
@@ -52,7 +54,11 @@ export function PlanDayPicker({
               aria-checked={isSelected}
               disabled={optionDayNumber < firstUpcomingDayNumber}
               onPress={() => onChange(optionDayNumber)}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[
+                styles.day,
+                isLargeText && styles.largeTextDay,
+                isSelected && styles.selectedDay,
+              ]}
             >
               <AppText variant="caption" color={isSelected ? 'onPrimary' : 'textTertiary'}>
                 {PLAN_STRINGS.add.day}
@@ -70,13 +76,21 @@ export function PlanDayPicker({
 
 const useStyles = createThemedStyles((colors) => ({
   picker: { gap: SPACING.md },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  // On a 320-point screen, the seven targets extend into the page padding.
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE,
+  },
   day: {
     flexGrow: 1,
     alignItems: 'center',
     minWidth: MIN_TOUCH_SIZE,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
   },
+  largeTextDay: { flexGrow: 0, width: '25%' },
   selectedDay: { backgroundColor: colors.primary },
 }));

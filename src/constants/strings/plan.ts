@@ -73,7 +73,7 @@ export const PLAN_STRINGS = {
     day: 'Day',
     replace: 'In place of',
     save: (dayNumber: number) => `Add to day ${dayNumber}`,
-    conflictTitle: 'This one stays off your plan',
+    conflictTitle: 'Not for your plan',
     conflictMessage: 'Your plan only holds recipes that fit your food preferences.',
     allergens: (names: string[]) => `It contains ${names.join(', ').toLowerCase()}.`,
     dislikes: (names: string[]) => `You chose to leave out ${names.join(', ')}.`,

@@ -9,16 +9,13 @@ import {
 } from '@tests/support/planFixtures';
 import * as fc from 'fast-check';
 
-import { CLEANSE_DAY_COUNT } from '../cleanse';
 import { fitsPreferences, OWNABLE_EQUIPMENT_IDS, type FoodPreferences } from '../foodPreferences';
 import { ALLERGENS } from '../ingredient';
-import { createIntegerSequence } from '../numbers';
 import { buildDefaultPlan, updatePlan } from './buildPlan';
 import { getDayNotes, type DayNotes } from './dayNotes';
 import { getMealRecipes, type PlanCatalog } from './planCatalog';
-import { applyMealChoice, getMealsOfDay, type PlanMeal } from './planMeal';
+import { applyMealChoice, getMealsOfDay, PLAN_DAY_NUMBERS, type PlanMeal } from './planMeal';
 
-const DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 const PROPERTY_OPTIONS = { seed: 28, numRuns: 60 };
 
 const preferencesArbitrary = fc.record({
@@ -36,7 +33,7 @@ interface BuiltPlan {
 function buildContentPlan(preferences: Partial<FoodPreferences>): BuiltPlan {
   const catalog = createContentCatalog(preferences);
   const plan = buildDefaultPlan(AUTHORED_MENU, catalog);
-  return { plan, catalog, notes: DAY_NUMBERS.map((day) => getDayNotes(plan, day, catalog)) };
+  return { plan, catalog, notes: PLAN_DAY_NUMBERS.map((day) => getDayNotes(plan, day, catalog)) };
 }
 
 function getRecipeIds(plan: readonly PlanMeal[]): (string | null)[] {

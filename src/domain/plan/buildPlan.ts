@@ -1,12 +1,8 @@
-import { CLEANSE_DAY_COUNT } from '../cleanse';
-import { createIntegerSequence } from '../numbers';
 import { createMealContext } from './mealContext';
 import { getMissedEssentialLimitIds } from './menuRules';
 import { getMealRecipes, hasFittingRecipe, type PlanCatalog } from './planCatalog';
-import { getMealsOfDay, isSamePlanMeal, type PlanMeal } from './planMeal';
+import { getMealsOfDay, isSamePlanMeal, PLAN_DAY_NUMBERS, type PlanMeal } from './planMeal';
 import { findClosestFit } from './rankRecipes';
-
-const DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 
 function replaceMeals(
   plan: readonly PlanMeal[],
@@ -60,7 +56,7 @@ export function buildDefaultPlan(
   menu: readonly PlanMeal[],
   catalog: PlanCatalog,
 ): readonly PlanMeal[] {
-  return replaceConflicts(menu, DAY_NUMBERS, catalog);
+  return replaceConflicts(menu, PLAN_DAY_NUMBERS, catalog);
 }
 
 interface PlanUpdate {
@@ -77,14 +73,14 @@ export function updatePlan(
   { storedPlan, defaultPlan, firstUpcomingDayNumber }: PlanUpdate,
   catalog: PlanCatalog,
 ): readonly PlanMeal[] {
-  const editedDayNumbers = DAY_NUMBERS.filter(
+  const editedDayNumbers = PLAN_DAY_NUMBERS.filter(
     (dayNumber) =>
       dayNumber >= firstUpcomingDayNumber &&
       getMealsOfDay(storedPlan, dayNumber).some(
         (meal) => meal.isUserChoice && hasFittingRecipe(meal, catalog),
       ),
   );
-  const plan = DAY_NUMBERS.flatMap((dayNumber) => {
+  const plan = PLAN_DAY_NUMBERS.flatMap((dayNumber) => {
     const isKept = dayNumber < firstUpcomingDayNumber || editedDayNumbers.includes(dayNumber);
     return getMealsOfDay(isKept ? storedPlan : defaultPlan, dayNumber);
   });

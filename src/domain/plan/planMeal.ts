@@ -1,7 +1,9 @@
-import { DAYS_PER_WEEK, getCleanseDayNumber, type Cleanse } from '../cleanse';
+import { CLEANSE_DAY_COUNT, DAYS_PER_WEEK, getCleanseDayNumber, type Cleanse } from '../cleanse';
 import type { LocalDate } from '../localDate';
 import type { MealSlot } from '../mealSlot';
 import { createIntegerSequence } from '../numbers';
+
+export const PLAN_DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 
 export interface PlanMeal {
   dayNumber: number;
@@ -48,4 +50,19 @@ export function applyMealChoice(meals: readonly PlanMeal[], choice: MealChoice):
 
 export function getWeekDayNumbers(weekNumber: number): number[] {
   return createIntegerSequence((weekNumber - 1) * DAYS_PER_WEEK + 1, weekNumber * DAYS_PER_WEEK);
+}
+
+function serializeDay(plan: readonly PlanMeal[], dayNumber: number): string {
+  const meals = getMealsOfDay(plan, dayNumber);
+  return JSON.stringify(meals.map((meal) => [meal.slot, meal.recipeId, meal.isUserChoice]));
+}
+
+/** Every meal of each day on which `plan` differs from `previousPlan`. */
+export function getChangedDayMeals(
+  previousPlan: readonly PlanMeal[],
+  plan: readonly PlanMeal[],
+): PlanMeal[] {
+  return PLAN_DAY_NUMBERS.filter(
+    (dayNumber) => serializeDay(previousPlan, dayNumber) !== serializeDay(plan, dayNumber),
+  ).flatMap((dayNumber) => getMealsOfDay(plan, dayNumber));
 }

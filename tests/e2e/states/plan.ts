@@ -14,25 +14,26 @@ async function searchSwapOptions(page: Page, query: string): Promise<void> {
   await fillField(page, 'Search recipes', query);
 }
 
-/** Taps the named preference toggles, starting from and returning to "Your plan". */
-async function togglePreferences(page: Page, names: RegExp[]): Promise<void> {
+async function excludeTreeNuts(page: Page): Promise<void> {
   await tapButton(page, 'Food preferences');
-  for (const name of names) await getControl(page, 'checkbox', name).tap();
+  await getControl(page, 'checkbox', /^Tree nuts/).tap();
   await tapButton(page, 'Back');
+  await page.getByText('No tree nuts · cooking for 1').waitFor();
 }
 
-/** Every breakfast has tree nuts, gluten or one of these seeds. */
+/** Every breakfast needs a blender or has tree nuts, sesame or pumpkin seeds. */
 async function excludeEveryBreakfast(page: Page): Promise<void> {
   await tapButton(page, 'Food preferences');
-  await tapButton(page, 'Add a food');
-  await fillField(page, 'Search ingredients', 'seed');
-  for (const name of [/^Hemp/, /^Pumpkin/, /^Sunflower/, /^Chia/, /^Flax/, /^Sesame/]) {
-    await page.getByRole('dialog').getByRole('checkbox', { name }).first().tap();
+  for (const name of [/^Tree nuts/, /^Sesame/, /^Blender/]) {
+    await getControl(page, 'checkbox', name).tap();
   }
-  await tapButton(page, 'Close');
+  await tapButton(page, 'Add a food');
+  await fillField(page, 'Search ingredients', 'pumpkin');
+  await getControl(page, 'checkbox', /^Pumpkin/).tap();
+  await tapButton(page, 'Done');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  for (const name of [/^Tree nuts/, /^Wheat/]) await getControl(page, 'checkbox', name).tap();
   await tapButton(page, 'Back');
+  await page.getByText('Nothing fits').first().waitFor();
 }
 
 const DAY_10 = { scenario: 'day-9', path: '/(today)/plan-day/10' } as const;
@@ -45,7 +46,7 @@ export const PLAN_STATES: ScreenState[] = [
     name: 'plan-with-preferences',
     scenario: 'planned',
     path: '/(today)/plan',
-    reach: (page) => togglePreferences(page, [/^Tree nuts/, /^Sesame/]),
+    reach: excludeTreeNuts,
   },
   {
     name: 'plan-nothing-fits',
