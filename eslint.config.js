@@ -7,7 +7,10 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
 const SIZE_RESTRICTIONS = [
   { name: 'date-fns', message: 'Import each function by subpath.' },
-  { name: 'zod', message: 'Import from zod/mini.' },
+  ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
+    name,
+    message: 'Import from zod/v3, which bundles no locales.',
+  })),
   { name: '@expo/vector-icons', message: 'Use the Icon component.' },
 ];
 

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Ingredient } from './ingredient';
 
@@ -9,8 +9,8 @@ const MAX_CACHE_AGE_MS = 30 * millisecondsInDay;
 const MAX_CALORIE_DEVIATION = 0.4;
 const MAX_NAME_LENGTH = 80;
 
-const nameSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
-const amountSchema = z.number().check(z.nonnegative());
+const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+const amountSchema = z.number().finite().nonnegative();
 
 const factsSchema = z.object({
   name: nameSchema,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isCleanseDayNumber } from '@/domain/cleanse';
 import { isLocalDate } from '@/domain/localDate';
@@ -6,7 +6,7 @@ import { isLocalTime } from '@/domain/localTime';
 import type { NumberRange } from '@/domain/numbers';
 import { countCodePoints, MAX_NOTE_LENGTH } from '@/domain/text';
 
-type TextSchema = z.ZodMiniType<string>;
+type TextSchema = z.ZodType<string>;
 
 /** Returns undefined, which no JSON text denotes, when `text` is not valid JSON. */
 export function parseJsonText(text: string): unknown {
@@ -17,23 +17,23 @@ export function parseJsonText(text: string): unknown {
   }
 }
 
-export function createIntegerSchema({ min, max }: NumberRange): z.ZodMiniType<number> {
-  return z.int().check(z.gte(min), z.lte(max));
+export function createIntegerSchema({ min, max }: NumberRange): z.ZodType<number> {
+  return z.number().int().safe().gte(min).lte(max);
 }
 
 /** SQLite's `length()` stops at the first NUL, so text that starts with one is empty. */
-export const nonEmptyTextSchema = z.string().check(z.regex(/^[^\0]/));
+export const nonEmptyTextSchema = z.string().regex(/^[^\0]/);
 
 export function createTextSchema(maxCodePointCount: number): TextSchema {
   // The first comparison rejects very long text without splitting it into code points.
   const isWithinLimit = (text: string): boolean =>
     text.length <= 2 * maxCodePointCount && countCodePoints(text) <= maxCodePointCount;
-  return nonEmptyTextSchema.check(z.refine(isWithinLimit));
+  return nonEmptyTextSchema.refine(isWithinLimit);
 }
 
 /** A text column that holds JSON. The text itself is kept, not its parsed value. */
 export function createJsonSchema(isValidValue: (value: unknown) => boolean): TextSchema {
-  return z.string().check(z.refine((text) => isValidValue(parseJsonText(text))));
+  return z.string().refine((text) => isValidValue(parseJsonText(text)));
 }
 
 /** A JSON array of strings, all from `allowedValues` when that is given. */
@@ -43,12 +43,12 @@ export function createListSchema(allowedValues?: readonly string[]): TextSchema 
   return createJsonSchema((value) => Array.isArray(value) && value.every(isAllowed));
 }
 
-export const idSchema = z.string().check(z.minLength(1));
+export const idSchema = z.string().min(1);
 export const singletonIdSchema = z.literal(1);
-export const booleanSchema = z.literal([0, 1]);
-export const indexSchema = z.int().check(z.gte(0));
+export const booleanSchema = z.union([z.literal(0), z.literal(1)]);
+export const indexSchema = z.number().int().safe().gte(0);
 export const dateSchema = z.custom<string>(isLocalDate);
 export const timeSchema = z.custom<string>(isLocalTime);
-export const timestampSchema = z.iso.datetime();
-export const dayNumberSchema = z.number().check(z.refine(isCleanseDayNumber));
-export const noteSchema = z.nullable(createTextSchema(MAX_NOTE_LENGTH));
+export const timestampSchema = z.string().datetime();
+export const dayNumberSchema = z.number().refine(isCleanseDayNumber);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH).nullable();

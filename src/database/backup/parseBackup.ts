@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { USER_TABLE_NAMES, type BackupRefusal, type FileRefusalCause } from '@/domain/backup';
 
@@ -15,13 +15,13 @@ export type BackupParseResult =
   { isValid: true; backup: Backup } | { isValid: false; refusal: BackupRefusal };
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
-const newerVersionSchema = z.object({ version: z.int().check(z.gt(BACKUP_VERSION)) });
+const newerVersionSchema = z.object({ version: z.number().int().safe().gt(BACKUP_VERSION) });
 const envelopeSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   exportedAt: timestampSchema,
   contentVersion: z.string(),
-  tables: z.partialRecord(z.enum(USER_TABLE_NAMES), z.unknown()),
+  tables: z.record(z.enum(USER_TABLE_NAMES), z.unknown()),
 });
 
 /** Includes retired recipes, to which user rows may still refer. */

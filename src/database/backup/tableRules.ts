@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { UserTableName } from '@/domain/backup';
 import { ENERGY_LEVELS } from '@/domain/checkIn';
@@ -16,6 +16,7 @@ import { STORED_WEIGHT_KG_RANGE } from '@/domain/weight';
 import { WORKOUT_MINUTES_RANGE, WORKOUT_TYPES } from '@/domain/workout';
 import type { SqlValue } from '@/services/sqliteDriver';
 
+import type { TableRow } from '../insertRows';
 import {
   booleanSchema,
   createIntegerSchema,
@@ -36,7 +37,9 @@ import {
 export type ReferencedTableName = 'cleanse' | 'recipe' | 'ingredient';
 
 export interface TableRules {
-  rowSchema: z.ZodMiniObject<Record<string, z.ZodMiniType<SqlValue>>, z.core.$strict>;
+  rowSchema: z.ZodObject<Record<string, z.ZodType<SqlValue>>, 'strict'>;
+  /** A rule between the columns of one row. */
+  isRowConsistent?: (row: TableRow) => boolean;
   /** Sets of columns on which no two rows may agree. NULL equals NULL. */
   uniqueKeys: string[][];
   /** Column name to the table of its id. A `_json` column holds ids as its elements or keys. */
@@ -44,7 +47,7 @@ export interface TableRules {
   isRowRequired?: boolean;
 }
 
-const servingsSchema = z.record(z.string(), z.number().check(z.positive()));
+const servingsSchema = z.record(z.string(), z.number().positive());
 
 /**
  * No rule compares a date with today or with its cleanse's window: a clock or timezone change can
@@ -59,41 +62,38 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
       // Export is reachable only after onboarding.
       onboarded: z.literal(1),
       theme: z.enum(THEME_PREFERENCES),
-      last_backup_at: z.nullable(timestampSchema),
+      last_backup_at: timestampSchema.nullable(),
     }),
     uniqueKeys: [['id']],
     isRowRequired: true,
   },
   cleanse: {
-    rowSchema: z
-      .strictObject({
-        id: idSchema,
-        sequence_number: indexSchema,
-        start_date: dateSchema,
-        status: z.enum(CLEANSE_STATUSES),
-        created_at: timestampSchema,
-        ended_at: z.nullable(timestampSchema),
-        abandoned_date: z.nullable(dateSchema),
-      })
-      .check(
-        z.refine((row) => (row.ended_at === null) === ['planned', 'active'].includes(row.status)),
-        z.refine((row) => (row.abandoned_date !== null) === (row.status === 'abandoned')),
-      ),
+    rowSchema: z.strictObject({
+      id: idSchema,
+      sequence_number: indexSchema,
+      start_date: dateSchema,
+      status: z.enum(CLEANSE_STATUSES),
+      created_at: timestampSchema,
+      ended_at: timestampSchema.nullable(),
+      abandoned_date: dateSchema.nullable(),
+    }),
+    isRowConsistent: (row) =>
+      (row.ended_at === null) === (row.status === 'planned' || row.status === 'active') &&
+      (row.abandoned_date !== null) === (row.status === 'abandoned'),
     uniqueKeys: [['id'], ['sequence_number']],
   },
   meal_entry: {
-    rowSchema: z
-      .strictObject({
-        id: idSchema,
-        cleanse_id: idSchema,
-        date: dateSchema,
-        slot: z.enum(MEAL_SLOTS),
-        recipe_id: z.nullable(idSchema),
-        free_text: z.nullable(createTextSchema(MAX_MEAL_TEXT_LENGTH)),
-        time: timeSchema,
-        eaten: booleanSchema,
-      })
-      .check(z.refine((row) => (row.recipe_id === null) !== (row.free_text === null))),
+    rowSchema: z.strictObject({
+      id: idSchema,
+      cleanse_id: idSchema,
+      date: dateSchema,
+      slot: z.enum(MEAL_SLOTS),
+      recipe_id: idSchema.nullable(),
+      free_text: createTextSchema(MAX_MEAL_TEXT_LENGTH).nullable(),
+      time: timeSchema,
+      eaten: booleanSchema,
+    }),
+    isRowConsistent: (row) => (row.recipe_id === null) !== (row.free_text === null),
     uniqueKeys: [['id']],
     references: { cleanse_id: 'cleanse', recipe_id: 'recipe' },
   },
@@ -121,9 +121,7 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
     rowSchema: z.strictObject({
       id: idSchema,
       date: dateSchema,
-      weight_kg: z
-        .number()
-        .check(z.gte(STORED_WEIGHT_KG_RANGE.min), z.lte(STORED_WEIGHT_KG_RANGE.max)),
+      weight_kg: z.number().gte(STORED_WEIGHT_KG_RANGE.min).lte(STORED_WEIGHT_KG_RANGE.max),
       note: noteSchema,
     }),
     uniqueKeys: [['id'], ['date']],
@@ -131,7 +129,9 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
   check_in: {
     rowSchema: z.strictObject({
       date: dateSchema,
-      energy_level: z.literal(ENERGY_LEVELS),
+      energy_level: z
+        .number()
+        .refine((level) => ENERGY_LEVELS.some((validLevel) => validLevel === level)),
       note: noteSchema,
     }),
     uniqueKeys: [['date']],
@@ -154,7 +154,7 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
       id: idSchema,
       sequence_number: indexSchema,
       name: createTextSchema(MAX_GROCERY_NAME_LENGTH),
-      quantity: z.nullable(nonEmptyTextSchema),
+      quantity: nonEmptyTextSchema.nullable(),
       aisle: z.enum(AISLES),
       source_recipe_ids_json: createListSchema(),
       checked: booleanSchema,
@@ -165,11 +165,11 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
   },
   planned_meal: {
     rowSchema: z.strictObject({
-      cleanse_id: z.nullable(idSchema),
+      cleanse_id: idSchema.nullable(),
       day_number: dayNumberSchema,
       position: indexSchema,
       slot: z.enum(MEAL_SLOTS),
-      recipe_id: z.nullable(idSchema),
+      recipe_id: idSchema.nullable(),
       is_user_choice: booleanSchema,
     }),
     uniqueKeys: [['cleanse_id', 'day_number', 'position']],
@@ -188,7 +188,7 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
   },
   shopped_day: {
     rowSchema: z.strictObject({
-      cleanse_id: z.nullable(idSchema),
+      cleanse_id: idSchema.nullable(),
       day_number: dayNumberSchema,
       servings_json: createJsonSchema((value) => servingsSchema.safeParse(value).success),
     }),

@@ -59,7 +59,7 @@ export function validateTable(
 
   for (const value of values) {
     const { data: row } = rules.rowSchema.safeParse(value);
-    if (!row) return refuseRow('invalidValue');
+    if (!row || rules.isRowConsistent?.(row) === false) return refuseRow('invalidValue');
 
     const keys = serializeUniqueKeys(row, rules);
     if (keys.some((key) => seenKeys.has(key))) return refuseRow('duplicate');

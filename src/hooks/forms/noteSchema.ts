@@ -1,13 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { isWithinLength, MAX_NOTE_LENGTH } from '@/domain/text';
 
 export const noteSchema = z
   .string()
-  .check(
-    z.refine(
-      (note) => isWithinLength(note, MAX_NOTE_LENGTH),
-      COMMON_STRINGS.noteTooLong(MAX_NOTE_LENGTH),
-    ),
+  .refine(
+    (note) => isWithinLength(note, MAX_NOTE_LENGTH),
+    COMMON_STRINGS.noteTooLong(MAX_NOTE_LENGTH),
   );

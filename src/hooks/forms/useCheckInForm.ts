@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormState, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { CHECK_IN_STRINGS } from '@/constants/strings/checkIn';
 import type { CheckIn, EnergyLevel } from '@/domain/checkIn';
@@ -9,6 +8,7 @@ import { trimToNull } from '@/domain/text';
 
 import { useSaveCheckIn } from '../queries/useCheckIns';
 import { useServices } from '../useServices';
+import { createSchemaResolver } from './createSchemaResolver';
 import { noteSchema } from './noteSchema';
 import { useSubmitForm } from './useSubmitForm';
 
@@ -39,7 +39,7 @@ export function useCheckInForm(
   const { haptics } = useServices();
   const saveCheckIn = useSaveCheckIn();
   const form = useForm<CheckInFormValues>({
-    resolver: standardSchemaResolver(checkInSchema),
+    resolver: createSchemaResolver(checkInSchema),
     defaultValues: { energyLevel: checkIn?.energyLevel ?? null, note: checkIn?.note ?? '' },
   });
 

@@ -1,7 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MEAL_STRINGS } from '@/constants/strings/meals';
 import type { Cleanse } from '@/domain/cleanse';
@@ -20,6 +19,7 @@ import { isWithinLength } from '@/domain/text';
 
 import { useSaveMeal } from '../queries/useMeals';
 import { useServices } from '../useServices';
+import { createSchemaResolver } from './createSchemaResolver';
 import { useSubmitForm } from './useSubmitForm';
 
 export interface MealFormOptions {
@@ -35,18 +35,18 @@ export interface MealFormOptions {
 
 const mealSchema = z.object({
   slot: z.enum(MEAL_SLOTS),
-  food: z.custom<MealFood>().check(
-    z.refine(
+  food: z
+    .custom<MealFood>()
+    .refine(
       ({ recipe, text }) => recipe !== null || text.trim() !== '',
       MEAL_STRINGS.sheet.missingFood,
-    ),
-    z.refine(
+    )
+    .refine(
       ({ recipe, text }) => recipe !== null || isWithinLength(text, MAX_MEAL_TEXT_LENGTH),
       MEAL_STRINGS.sheet.textTooLong,
     ),
-  ),
   /** Null follows the default for the slot and date. */
-  time: z.nullable(z.string()),
+  time: z.string().nullable(),
   eaten: z.boolean(),
 });
 
@@ -65,7 +65,7 @@ export function useMealForm(options: MealFormOptions, onSaved: () => Promise<voi
   const [openedAt] = useState(clock.getCurrentTime);
   const saveMeal = useSaveMeal();
   const form = useForm<MealFormValues>({
-    resolver: standardSchemaResolver(mealSchema),
+    resolver: createSchemaResolver(mealSchema),
     defaultValues: {
       slot: entry?.slot ?? options.slot ?? getMealSlotAtTime(getLocalTime(openedAt)),
       food: { recipe: entry?.recipe ?? options.recipe ?? null, text: entry?.freeText ?? '' },

@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormState, useWatch, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { START_DATE_ERROR_MESSAGES } from '@/constants/strings/onboarding';
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
@@ -14,6 +13,7 @@ import { useCleanses } from '../queries/useCleanses';
 import { useStartCleanse } from '../queries/useCleanseWrites';
 import { useUnitSystem } from '../queries/useSettings';
 import { confirmStartDate } from './confirmStartDate';
+import { createSchemaResolver } from './createSchemaResolver';
 import { useSubmitForm } from './useSubmitForm';
 import { useWeightReplacementCheck } from './useWeightReplacementCheck';
 
@@ -34,26 +34,24 @@ interface StartForm {
 function createStartSchema(
   currentDate: LocalDate,
   cleanses: readonly Cleanse[],
-): z.ZodMiniType<StartFormValues, StartFormValues> {
+): z.ZodType<StartFormValues> {
   return z
     .object({
       unitSystem: z.enum(UNIT_SYSTEMS),
-      startDate: z.nullable(z.custom<LocalDate>(isLocalDate)),
+      startDate: z.custom<LocalDate>(isLocalDate).nullable(),
       weightText: z.string(),
     })
-    .check(
-      z.superRefine(({ unitSystem, startDate, weightText }, context) => {
-        const dateError = validateStartDate(startDate ?? currentDate, currentDate, cleanses);
-        if (dateError) {
-          const message = START_DATE_ERROR_MESSAGES[dateError];
-          context.addIssue({ code: 'custom', path: ['startDate'], message });
-        }
-        if (weightText.trim() !== '' && !parseWeightInput(weightText, unitSystem).isValid) {
-          const message = WEIGHT_STRINGS.invalidWeight(unitSystem);
-          context.addIssue({ code: 'custom', path: ['weightText'], message });
-        }
-      }),
-    );
+    .superRefine(({ unitSystem, startDate, weightText }, context) => {
+      const dateError = validateStartDate(startDate ?? currentDate, currentDate, cleanses);
+      if (dateError) {
+        const message = START_DATE_ERROR_MESSAGES[dateError];
+        context.addIssue({ code: 'custom', path: ['startDate'], message });
+      }
+      if (weightText.trim() !== '' && !parseWeightInput(weightText, unitSystem).isValid) {
+        const message = WEIGHT_STRINGS.invalidWeight(unitSystem);
+        context.addIssue({ code: 'custom', path: ['weightText'], message });
+      }
+    });
 }
 
 /** The one form behind Welcome, the start card and "Start again". */
@@ -64,7 +62,7 @@ export function useStartForm(onStarted?: () => Promise<void>): StartForm {
   const checkWeightReplacement = useWeightReplacementCheck();
   const form = useForm<StartFormValues>({
     defaultValues: { unitSystem: useUnitSystem(), startDate: null, weightText: '' },
-    resolver: standardSchemaResolver(createStartSchema(currentDate, cleanses ?? [])),
+    resolver: createSchemaResolver(createStartSchema(currentDate, cleanses ?? [])),
   });
 
   const submit = useSubmitForm(form, async (values) => {

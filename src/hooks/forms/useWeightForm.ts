@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormState, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import type { LocalDate } from '@/domain/localDate';
@@ -11,6 +10,7 @@ import { useCurrentDate } from '@/store/calendarStore';
 import { useUnitSystem } from '../queries/useSettings';
 import { useSaveWeight } from '../queries/useWeights';
 import { useServices } from '../useServices';
+import { createSchemaResolver } from './createSchemaResolver';
 import { noteSchema } from './noteSchema';
 import { useSubmitForm } from './useSubmitForm';
 import { useWeightReplacementCheck } from './useWeightReplacementCheck';
@@ -49,11 +49,9 @@ export function useWeightForm(
   const schema = z.object({
     weightText: z
       .string()
-      .check(
-        z.refine(
-          (text) => parseWeightEdit(text, unitSystem, initialWeightKg).isValid,
-          WEIGHT_STRINGS.invalidWeight(unitSystem),
-        ),
+      .refine(
+        (text) => parseWeightEdit(text, unitSystem, initialWeightKg).isValid,
+        WEIGHT_STRINGS.invalidWeight(unitSystem),
       ),
     date: z.custom<LocalDate>(
       (date) => date === entry?.date || String(date) <= currentDate,
@@ -62,7 +60,7 @@ export function useWeightForm(
     note: noteSchema,
   });
   const form = useForm<WeightFormValues>({
-    resolver: standardSchemaResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: {
       weightText: initialWeightKg ? formatWeightValue(initialWeightKg, unitSystem) : '',
       date: initialDate,

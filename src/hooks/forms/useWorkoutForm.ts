@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useFormState, type Control } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { WORKOUT_STRINGS } from '@/constants/strings/workouts';
 import type { Cleanse } from '@/domain/cleanse';
@@ -10,6 +9,7 @@ import { parseWorkoutMinutes, WORKOUT_TYPES, type WorkoutEntry } from '@/domain/
 
 import { useSaveWorkout } from '../queries/useWorkouts';
 import { useServices } from '../useServices';
+import { createSchemaResolver } from './createSchemaResolver';
 import { noteSchema } from './noteSchema';
 import { useSubmitForm } from './useSubmitForm';
 
@@ -28,7 +28,7 @@ const workoutSchema = z.object({
   type: z.enum(WORKOUT_TYPES),
   minutesText: z
     .string()
-    .check(z.refine((text) => parseWorkoutMinutes(text) !== null, WORKOUT_STRINGS.invalidMinutes)),
+    .refine((text) => parseWorkoutMinutes(text) !== null, WORKOUT_STRINGS.invalidMinutes),
   note: noteSchema,
 });
 
@@ -48,7 +48,7 @@ export function useWorkoutForm(
   const saveWorkout = useSaveWorkout();
   const initialWorkout = entry ?? lastWorkout ?? FIRST_WORKOUT;
   const form = useForm<WorkoutFormValues>({
-    resolver: standardSchemaResolver(workoutSchema),
+    resolver: createSchemaResolver(workoutSchema),
     defaultValues: {
       type: initialWorkout.type,
       minutesText: String(initialWorkout.minutes),
