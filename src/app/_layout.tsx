@@ -16,6 +16,7 @@ export default function RootLayout(): ReactElement {
     <ScreenStack>
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        <Stack.Screen name="cooking/[recipeId]" />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

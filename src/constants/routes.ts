@@ -1,9 +1,6 @@
 /** Paths for `router`. One with no tab group opens within the current tab, so Back returns there. */
 export const ROUTES = {
   today: '/(tabs)/(today)',
-  recipes: '/(tabs)/(recipes)/recipes',
-  grocery: '/(tabs)/(grocery)/grocery',
-  progress: '/(tabs)/(progress)/progress',
   settings: '/settings',
   reminders: '/reminders',
   foodPreferences: '/food-preferences',

@@ -28,7 +28,7 @@ export function EmptyState({
       <View style={!isCompact && styles.mascotDisc}>
         <Mascot height={isCompact ? 84 : 132} leafCount={3} />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, isCompact && styles.compactText]}>
         <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
           {title}
         </AppText>
@@ -61,5 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   text: { gap: SPACING.xs, width: '100%', maxWidth: 264 },
+  compactText: { maxWidth: 300 },
   actions: { gap: SPACING.md, width: '100%', maxWidth: 270 },
 }));

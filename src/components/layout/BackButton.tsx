@@ -1,18 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 
 import { IconButton } from '../common/IconButton';
+import { goBack } from './goBack';
 
 interface BackButtonProps {
   variant?: 'filled' | 'onImage';
-}
-
-function goBack(): void {
-  // A screen opened from a link can be the only one in its stack.
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function BackButton({ variant }: BackButtonProps): ReactElement {

@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ROUTES } from '@/constants/routes';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { BackHeader } from './BackHeader';
+import { goBack } from './goBack';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
@@ -16,7 +15,7 @@ export function NotFoundScreen(): ReactElement {
     <Screen header={<BackHeader />}>
       <ScrollContent>
         <EmptyState title={title} message={message}>
-          <Button label={action} onPress={() => router.navigate(ROUTES.today)} />
+          <Button label={action} onPress={goBack} />
         </EmptyState>
       </ScrollContent>
     </Screen>

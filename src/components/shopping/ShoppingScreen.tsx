@@ -6,7 +6,7 @@ import { SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { isCheckedByDefault } from '@/domain/shoppingList';
 import { useOpenCleanse } from '@/hooks/queries/useCleanses';
 import { useAddPlanToGroceryList } from '@/hooks/queries/useShopping';
-import { useOpenGroceryList } from '@/hooks/useOpenGroceryList';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useShoppingPreview } from '@/hooks/useShoppingPreview';
 
 import { Button } from '../common/Button';
@@ -25,8 +25,8 @@ interface ShoppingScreenProps {
 export function ShoppingScreen({ weekNumber }: ShoppingScreenProps): ReactElement {
   const cleanse = useOpenCleanse();
   const preview = useShoppingPreview(cleanse, weekNumber);
-  const openGroceryList = useOpenGroceryList();
-  const addPlan = useAddPlanToGroceryList(openGroceryList);
+  const openTab = useOpenTab();
+  const addPlan = useAddPlanToGroceryList(() => openTab('grocery'));
   // Keyed by ingredient id, so that a choice outlives a change of days.
   const [checkOverrides, setCheckOverrides] = useState<Record<string, boolean>>({});
 

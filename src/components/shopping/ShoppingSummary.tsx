@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ROUTES } from '@/constants/routes';
 import { formatDayNumbers, SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { getRemainingDays } from '@/domain/shoppingDays';
-import { useOpenGroceryList } from '@/hooks/useOpenGroceryList';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import type { ShoppingPreview } from '@/hooks/useShoppingPreview';
 
 import { AppText } from '../common/AppText';
@@ -19,7 +19,7 @@ interface ShoppingSummaryProps {
 
 /** The heading of the list, or the reason why the list is empty. */
 export function ShoppingSummary({ preview, weekNumber }: ShoppingSummaryProps): ReactElement {
-  const openGroceryList = useOpenGroceryList();
+  const openTab = useOpenTab();
   const { days, selectedDays, items } = preview;
   if (items.length > 0) {
     return (
@@ -52,7 +52,7 @@ export function ShoppingSummary({ preview, weekNumber }: ShoppingSummaryProps): 
   const { title, message, action } = SHOPPING_STRINGS.allAdded;
   return (
     <EmptyState isCompact title={title(weekNumber)} message={message}>
-      <Button label={action} icon="basket" size="medium" onPress={openGroceryList} />
+      <Button label={action} icon="basket" size="medium" onPress={() => openTab('grocery')} />
     </EmptyState>
   );
 }

@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { ROUTES } from '@/constants/routes';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { isCleanseOpen } from '@/domain/cleanse';
@@ -9,6 +7,7 @@ import { findPreviousCleanse, getTotal, omitEmptyCleanses } from '@/domain/clean
 import type { LocalDate } from '@/domain/localDate';
 import { useCleanses, useOpenCleanse } from '@/hooks/queries/useCleanses';
 import { useCleanseStatistics } from '@/hooks/queries/useProgress';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
 import { CheckInSheet } from '../checkIn/CheckInSheet';
@@ -30,14 +29,9 @@ interface SummaryScreenProps {
   cleanseId: string;
 }
 
-/** Pops the summary first, so that it is not left on top of whichever tab opened it. */
-function showToday(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(ROUTES.today);
-}
-
 export function SummaryScreen({ cleanseId }: SummaryScreenProps): ReactElement {
   const cleanses = useCleanses();
+  const openTab = useOpenTab();
   const openCleanse = useOpenCleanse();
   const { formatInteger } = useRegionFormat();
   const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
@@ -78,7 +72,10 @@ export function SummaryScreen({ cleanseId }: SummaryScreenProps): ReactElement {
         <CheckInsCard statistics={statistics} onEdit={setCheckInDate} />
       </ScrollContent>
       {isStartSheetOpen && (
-        <StartCleanseSheet onStarted={showToday} onClose={() => setIsStartSheetOpen(false)} />
+        <StartCleanseSheet
+          onStarted={() => openTab('today')}
+          onClose={() => setIsStartSheetOpen(false)}
+        />
       )}
       {checkInDate && <CheckInSheet date={checkInDate} onClose={() => setCheckInDate(null)} />}
     </Screen>

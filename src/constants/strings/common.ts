@@ -51,7 +51,7 @@ export const COMMON_STRINGS = {
   notFound: {
     title: 'There is nothing here',
     message: 'That link does not lead to anything in Upbeet.',
-    action: 'Go to Today',
+    action: 'Go back',
   },
 };
 

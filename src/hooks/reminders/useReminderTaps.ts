@@ -1,49 +1,44 @@
-import { router, useNavigationContainerRef } from 'expo-router';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { ROUTES } from '@/constants/routes';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 import { setViewedDayNumber } from '@/store/calendarStore';
 import { cancelDialog, useOverlayStore } from '@/store/overlayStore';
 
+import { useOpenTab, type TabName } from '../useOpenTab';
 import { useServices } from '../useServices';
 
 /** Subscribing loads the notification library, which must not delay the first paint of Today. */
 const SUBSCRIPTION_DELAY_MS = 200;
 
-type Navigation = ReturnType<typeof useNavigationContainerRef>;
-
-/** `router.navigate` would push a second Today onto a stack that is not at its first screen. */
-function openToday(navigation: Navigation): void {
-  setViewedDayNumber(null);
-  const params = { screen: '(today)', params: { screen: 'index', pop: true } };
-  navigation.dispatch({ type: 'NAVIGATE', payload: { name: '(tabs)', params, pop: true } });
-}
-
-function openReminderPath(navigation: Navigation, path: string): void {
+function openReminderPath(path: string, openTab: (tabName: TabName) => void): void {
   // Leaving the screen of an open sheet would discard what has been typed into it.
   const isSheetOpen = useOverlayStore.getState().openSheetCount > 0;
   if (isSheetOpen || !useAppSettingsStore.getState().onboarded) return;
   cancelDialog();
-  if (path === ROUTES.today) openToday(navigation);
-  else router.navigate(path);
+  if (path === ROUTES.today) {
+    setViewedDayNumber(null);
+    openTab('today');
+  } else {
+    router.navigate(path);
+  }
 }
 
 /** Opens the screen of a tapped notification, including one that launched the app. */
 export function useReminderTaps(): void {
   const { reminderScheduler, logError } = useServices();
-  const navigation = useNavigationContainerRef();
+  const openTab = useOpenTab();
+  const handleTap = useEffectEvent((path: string) => openReminderPath(path, openTab));
 
   useEffect(() => {
     let subscription: Promise<(() => void) | void> | undefined;
     const timer = setTimeout(() => {
-      subscription = reminderScheduler
-        .subscribeToTaps((path) => openReminderPath(navigation, path))
-        .catch(logError);
+      subscription = reminderScheduler.subscribeToTaps((path) => handleTap(path)).catch(logError);
     }, SUBSCRIPTION_DELAY_MS);
     return () => {
       clearTimeout(timer);
       void subscription?.then((unsubscribe) => unsubscribe?.());
     };
-  }, [logError, navigation, reminderScheduler]);
+  }, [logError, reminderScheduler]);
 }
