@@ -19,7 +19,9 @@ const ANIMATION_SETTLE_MS = 500;
 export async function waitForStableScreen(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+    Array.from(document.images).every(
+      (image) => image.complete || !image.checkVisibility({ visibilityProperty: true }),
+    ),
   );
 }
 
