@@ -11,6 +11,7 @@ import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { createFakeFruitFacts } from './fakes/fakeFruitFacts';
 import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { loadScenario, type ScenarioName } from './scenarios';
+import { addStatementMarks } from './statementMarks';
 
 /** Stand-ins for what a browser lacks. */
 function createBrowserFakes(scenarioName: ScenarioName | null): Partial<Services> {
@@ -39,7 +40,7 @@ export function createDevServices(scenarioName: ScenarioName | null): Services {
       const now = deviceServices.clock.getCurrentTime();
       await loadScenario(await openDatabase(driver, getLocalDate(now)), scenarioName, now);
     }
-    return driver;
+    return addStatementMarks(driver);
   }
 
   return {
