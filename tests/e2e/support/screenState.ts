@@ -18,10 +18,13 @@ const ANIMATION_SETTLE_MS = 500;
 
 export async function waitForStableScreen(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  // An image that is hidden or off screen is never loaded.
   await page.waitForFunction(() =>
-    Array.from(document.images).every(
-      (image) => image.complete || !image.checkVisibility({ visibilityProperty: true }),
-    ),
+    Array.from(document.images).every((image) => {
+      const { top, bottom } = image.getBoundingClientRect();
+      const isOnScreen = bottom > 0 && top < innerHeight;
+      return image.complete || !isOnScreen || !image.checkVisibility({ visibilityProperty: true });
+    }),
   );
 }
 
