@@ -33,6 +33,8 @@ export async function eraseUserTables(transaction: Transaction): Promise<void> {
   for (const tableName of [...USER_TABLE_NAMES].reverse()) {
     await transaction.runStatement(`DELETE FROM ${tableName}`);
   }
+  // Resets the AUTOINCREMENT counters.
+  await transaction.runStatement('DELETE FROM sqlite_sequence');
 }
 
 /** The column names in `tables` are interpolated into SQL, so they must have been validated. */

@@ -15,7 +15,7 @@ export interface GroceryAddition {
 
 export interface GroceryItem extends GroceryAddition {
   id: string;
-  /** Orders the items that share one `createdAt`. */
+  /** Orders the items by creation. */
   sequenceNumber: number;
   checked: boolean;
   /** ISO 8601 timestamp. */

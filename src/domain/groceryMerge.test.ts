@@ -8,11 +8,10 @@ import type { GroceryAddition, GroceryItem } from './grocery';
 import { getGroceryReversal, mergeGroceryAdditions } from './groceryMerge';
 
 function getChangedItems(items: GroceryItem[], ...additions: Partial<GroceryAddition>[]) {
-  return mergeGroceryAdditions(
-    items,
-    additions.map(createGroceryAddition),
-    createGroceryContext(),
-  ).map(({ item }) => item);
+  return mergeGroceryAdditions(items, additions.map(createGroceryAddition), {
+    ...createGroceryContext(),
+    lastSequenceNumber: items.length,
+  }).map(({ item }) => item);
 }
 
 describe('mergeGroceryAdditions', () => {

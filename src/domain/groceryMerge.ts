@@ -39,14 +39,14 @@ function mergeIntoItem(item: GroceryItem, addition: GroceryAddition): GroceryIte
 export function mergeGroceryAdditions(
   items: readonly GroceryItem[],
   additions: readonly GroceryAddition[],
-  { now, createId }: GroceryItemContext,
+  { now, createId, lastSequenceNumber }: GroceryItemContext & { lastSequenceNumber: number },
 ): GroceryReceipt {
   const oldestItemsByKey = new Map<string, GroceryItem>();
   for (const item of items.filter(({ checked }) => !checked)) {
     const key = getGroceryMergeKey(item.name);
     if (!oldestItemsByKey.has(key)) oldestItemsByKey.set(key, item);
   }
-  let sequenceNumber = items.reduce((maximum, item) => Math.max(maximum, item.sequenceNumber), 0);
+  let sequenceNumber = lastSequenceNumber;
 
   function createEmptyItem({ name, aisle }: GroceryAddition): GroceryItem {
     sequenceNumber += 1;

@@ -107,7 +107,7 @@ export const userTablesArbitrary: fc.Arbitrary<UserTables> = fc.record({
       checked: flag,
       created_at: timestamp,
     },
-    'id',
+    'sequence_number',
   ),
   planned_meal: createRows(
     {

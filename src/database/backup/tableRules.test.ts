@@ -24,7 +24,7 @@ async function selectValues(sql: string, ...parameters: string[]): Promise<strin
 
 test('every table that is not content is a user table, and so is backed up and erased', async () => {
   const tableNames = await selectValues(
-    "SELECT name AS value FROM sqlite_schema WHERE type = 'table'",
+    "SELECT name AS value FROM sqlite_schema WHERE type = 'table' AND name <> 'sqlite_sequence'",
   );
 
   expect(tableNames).toEqual([...USER_TABLE_NAMES, ...CONTENT_TABLE_NAMES].sort());
@@ -56,6 +56,16 @@ describe.each(USER_TABLE_NAMES)('%s', (tableName) => {
     );
 
     expect(uniqueKeys.map(String)).toEqual(expect.arrayContaining(indexColumns));
+  });
+
+  test('declares its primary key', async () => {
+    const columns = await selectValues(
+      'SELECT name AS value FROM pragma_table_info(?) WHERE pk > 0',
+      tableName,
+    );
+
+    // A table without a primary key has no such columns.
+    expect([[], ...uniqueKeys.map((key) => [...key].sort())]).toContainEqual(columns);
   });
 
   test('has a row in the sample backup', () => {

@@ -160,7 +160,7 @@ export const TABLE_RULES: Record<UserTableName, TableRules> = {
       checked: booleanSchema,
       created_at: timestampSchema,
     }),
-    uniqueKeys: [['id']],
+    uniqueKeys: [['id'], ['sequence_number']],
     references: { source_recipe_ids_json: 'recipe' },
   },
   planned_meal: {

@@ -64,6 +64,25 @@ test('merges a recipe banana into a manual "Bananas"', async () => {
   ]);
 });
 
+test('lists items in the order of addition after the clock moves back', async () => {
+  await addItems([createGroceryAddition({ name: 'Kale' })]);
+  context.now = new Date('2027-02-01T09:00:00.000Z');
+
+  await addItems([createGroceryAddition({ name: 'Lime' })]);
+
+  expect(await selectGroceryItems(database)).toMatchObject([{ name: 'Kale' }, { name: 'Lime' }]);
+});
+
+test('restores a deleted item before an item that was added since', async () => {
+  await addItems([createGroceryAddition({ name: 'Kale' })]);
+  const deletedItems = await database.runTransaction(deleteAllGroceryItems);
+  await addItems([createGroceryAddition({ name: 'Lime' })]);
+
+  await storeItems(deletedItems);
+
+  expect(await selectGroceryItems(database)).toMatchObject([{ name: 'Kale' }, { name: 'Lime' }]);
+});
+
 test('stores SQL syntax in a name as text', async () => {
   await addItems([createGroceryAddition({ name: `'); DROP TABLE grocery_item; --` })]);
 

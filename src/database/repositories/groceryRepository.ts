@@ -14,7 +14,7 @@ import {
 import type { IngredientsById } from '@/domain/ingredient';
 import type { SqlValue } from '@/services/sqliteDriver';
 
-import type { SqlReader, Transaction } from '../database';
+import { selectFirstRow, type SqlReader, type Transaction } from '../database';
 import { insertRows } from '../insertRows';
 
 interface GroceryItemRow extends Omit<GroceryItem, 'checked' | 'sourceRecipeIds'> {
@@ -50,8 +50,7 @@ async function selectItemsWhere(
   parameters?: SqlValue[],
 ): Promise<GroceryItem[]> {
   const rows = await reader.selectRows<GroceryItemRow>(
-    `SELECT ${GROCERY_COLUMNS} FROM grocery_item WHERE ${condition}
-     ORDER BY created_at, sequence_number`,
+    `SELECT ${GROCERY_COLUMNS} FROM grocery_item WHERE ${condition} ORDER BY sequence_number`,
     parameters,
   );
   return rows.map(parseGroceryItem);
@@ -65,6 +64,15 @@ async function deleteItemsWhere(
   const items = await selectItemsWhere(transaction, condition, parameters);
   await transaction.runStatement(`DELETE FROM grocery_item WHERE ${condition}`, parameters);
   return items;
+}
+
+/** The highest number that any item has had, deleted items included. */
+async function selectLastSequenceNumber(reader: SqlReader): Promise<number> {
+  const row = await selectFirstRow<{ seq: number }>(
+    reader,
+    "SELECT seq FROM sqlite_sequence WHERE name = 'grocery_item'",
+  );
+  return row?.seq ?? 0;
 }
 
 /** Oldest first. */
@@ -103,7 +111,9 @@ export async function addGroceryItems(
   additions: readonly GroceryAddition[],
   context: GroceryItemContext,
 ): Promise<GroceryReceipt> {
-  const receipt = mergeGroceryAdditions(await selectGroceryItems(transaction), additions, context);
+  const items = await selectGroceryItems(transaction);
+  const lastSequenceNumber = await selectLastSequenceNumber(transaction);
+  const receipt = mergeGroceryAdditions(items, additions, { ...context, lastSequenceNumber });
   const changedItems = receipt.map(({ item }) => item);
   await upsertGroceryItems(transaction, changedItems);
   return receipt;
