@@ -25,7 +25,7 @@ export function editSampleRow(tableName: UserTableName, changes: object): string
   return replaceSampleTable(tableName, [{ ...firstRow, ...changes }, ...otherRows]);
 }
 
-async function parseValidBackup(transaction: Transaction, text: string): Promise<Backup> {
+export async function parseValidBackup(transaction: Transaction, text: string): Promise<Backup> {
   const result = parseBackup(text, await selectContentIds(transaction));
   if (!result.isValid) {
     throw new Error(`text must be a valid backup, received ${JSON.stringify(result.refusal)}`);
