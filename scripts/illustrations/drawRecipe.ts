@@ -1,11 +1,14 @@
+import { arrangeCitrus } from './arrangements/garnish';
 import { createDish, getVisibleFoods } from './dish';
 import { FORMS } from './forms';
+import { VARIANTS } from './forms/variants';
 import { blendColors, WHITE } from './graphics/color';
 import type { Transform } from './graphics/geometry';
 import { createPiece, drawPieces } from './graphics/pieces';
 import { createRandom } from './graphics/random';
 import { applyTransform, createDocument } from './graphics/svg';
 import { DETAIL_SIZE } from './imageFiles';
+import { PRESENTATIONS } from './presentations';
 import { drawProps, type PropSlot } from './scene/props';
 import { drawSurface } from './scene/surfaces';
 import { createUtensil, drawNapkin, UTENSIL_COLORS } from './scene/tableware';
@@ -13,24 +16,27 @@ import type { StyledRecipe } from './sceneStyles';
 
 // The top corners stay quiet, because the detail screen puts its buttons there.
 const PLATE_PROP_SLOTS: PropSlot[] = [
-  { x: -318, y: 205, radius: 76, angle: -28 },
-  { x: -362, y: -20, radius: 62, angle: 6 },
-  { x: 262, y: -282, radius: 58, angle: -55 },
+  { x: -338, y: 232, radius: 74, angle: -14 },
+  { x: -362, y: -50, radius: 60, angle: 6 },
+  { x: 300, y: -290, radius: 58, angle: -55 },
 ];
 const UTENSIL_POSITION: Transform = { x: 338, y: 80, angle: 6 };
-const NO_UTENSIL_PROP_SLOT: PropSlot = { x: 335, y: 185, radius: 66, angle: 24 };
+const NO_UTENSIL_PROP_SLOT: PropSlot = { x: 352, y: 190, radius: 62, angle: 14 };
 
 const GLASS_PROP_SLOTS: PropSlot[] = [
-  { x: -252, y: 150, radius: 88, angle: -20 },
-  { x: 258, y: 165, radius: 80, angle: 24 },
-  { x: -296, y: -62, radius: 68, angle: 14 },
-  { x: 306, y: -36, radius: 64, angle: -10 },
+  { x: -256, y: 196, radius: 86, angle: -34 },
+  { x: 262, y: 204, radius: 78, angle: 38 },
+  { x: -320, y: -70, radius: 66, angle: 4 },
+  { x: 326, y: -56, radius: 62, angle: -4 },
 ];
+
+const EAST_ASIAN_TAG_PATTERN = /^(chinese|japanese|korean|malaysian|sichuan|thai)/;
 
 /** The complete SVG document of one recipe. */
 export function drawRecipe({ recipe, style }: StyledRecipe): string {
   const { surfaceColor, surfacePattern, glaze, accentColor } = style;
-  const { draw, utensil, isGlass } = FORMS[recipe.illustration.form];
+  const { draw, utensil, isGlass = false } = FORMS[recipe.illustration.form];
+  const variant = PRESENTATIONS[recipe.id]?.variant;
   const dish = createDish(recipe, style);
   const random = createRandom(`${recipe.id}/scene`);
   const side = random.pickItem([-1, 1]);
@@ -48,10 +54,14 @@ export function drawRecipe({ recipe, style }: StyledRecipe): string {
         mirror({ x: 255, y: 170, angle: random.getNumber(8, 30) }),
       )
     : '';
+  const isEastAsian = recipe.tags.some((tag) => EAST_ASIAN_TAG_PATTERN.test(tag));
   const utensils = utensil
     ? [
         createPiece(
-          createUtensil(utensil, random.pickItem(UTENSIL_COLORS)),
+          createUtensil(
+            utensil === 'fork' && isEastAsian ? 'chopsticks' : utensil,
+            random.pickItem(UTENSIL_COLORS),
+          ),
           mirror(UTENSIL_POSITION),
         ),
       ]
@@ -62,9 +72,12 @@ export function drawRecipe({ recipe, style }: StyledRecipe): string {
   return createDocument(
     drawSurface(random, surfaceColor, surfacePattern) +
       napkin +
-      drawPieces(utensils, random) +
-      drawProps(random, [...getVisibleFoods(dish), ...dish.extras], propSlots, glaze) +
-      draw(dish),
+      (variant ? VARIANTS[variant] : draw)(dish) +
+      drawPieces(
+        [...utensils, ...arrangeCitrus(dish.toppings, isGlass, dish.layoutIndex % 2 ? -1 : 1)],
+        random,
+      ) +
+      drawProps(random, [...getVisibleFoods(dish), ...dish.extras], propSlots, glaze),
     DETAIL_SIZE,
   );
 }

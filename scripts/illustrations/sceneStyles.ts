@@ -1,7 +1,7 @@
 import type { Recipe } from '@/domain/recipe';
 
-import { getRecipeFoods } from './dish';
-import { getColorDistance } from './graphics/color';
+import { getContainerFood, getRecipeFoods, getVisibleFoods } from './dish';
+import { getColorDistance, getLuminance } from './graphics/color';
 import { createRandom } from './graphics/random';
 import { SURFACE_PATTERN_NAMES, type SurfacePattern } from './scene/surfaces';
 import type { Glaze } from './scene/vessels';
@@ -11,7 +11,7 @@ export interface SceneStyle {
   surfacePattern: SurfacePattern;
   glaze: Glaze;
   accentColor: string;
-  variantIndex: number;
+  layoutIndex: number;
 }
 
 export interface StyledRecipe {
@@ -47,11 +47,13 @@ export const GLAZES = {
   teal: { color: '#2E7C80', trimColor: '#58A5A4', decoration: 'fluted' },
   blush: { color: '#F4D3CC', trimColor: '#FBEAE4', decoration: 'fluted' },
   sky: { color: '#C5DEEA', trimColor: '#F4F8F8', decoration: 'dashes' },
-  wood: { color: '#A9713F', trimColor: '#C9955A', decoration: 'plain' },
+  cobalt: { color: '#4A78C0', trimColor: '#86ABE0', decoration: 'plain' },
+  terracotta: { color: '#B4533A', trimColor: '#F1DFC8', decoration: 'bands' },
 } satisfies Record<string, Glaze>;
 
 const NEIGHBOR_COUNT = 2;
 const MIN_COLOR_DISTANCE = 78;
+const MAX_DARK_LUMINANCE = 0.58;
 
 /** The first of `candidates` that fails the fewest `checks`. */
 function selectCandidate<Candidate>(
@@ -69,9 +71,17 @@ function isDistinct(firstColor: string, secondColor: string): boolean {
   return getColorDistance(firstColor, secondColor) >= MIN_COLOR_DISTANCE;
 }
 
+function isDark(color: string): boolean {
+  return getLuminance(color) < MAX_DARK_LUMINANCE;
+}
+
 function createSceneStyle(recipe: Recipe, predecessors: StyledRecipe[]): SceneStyle {
   const random = createRandom(`${recipe.id}/style`);
-  const { pureeColor } = getRecipeFoods(recipe);
+  const foods = getRecipeFoods(recipe);
+  const { pureeColor } = foods;
+  const heaviestFood = getVisibleFoods(foods).reduce((heaviest, food) =>
+    food.grams > heaviest.grams ? food : heaviest,
+  );
   const sameCategory = predecessors.filter((other) => other.recipe.category === recipe.category);
   const neighbors = [
     ...predecessors.slice(-NEIGHBOR_COUNT),
@@ -93,14 +103,21 @@ function createSceneStyle(recipe: Recipe, predecessors: StyledRecipe[]): SceneSt
     ]),
     glaze: selectCandidate<Glaze>(random.shuffleItems(Object.values(GLAZES)), [
       (glaze) => isDistinct(glaze.color, pureeColor),
+      (glaze) => isDistinct(glaze.color, getContainerFood(foods).flesh),
+      (glaze) => isDistinct(glaze.color, heaviestFood.flesh),
       (glaze) => isDistinct(glaze.color, surfaceColor),
+      (glaze) => !isDark(glaze.color) || !isDark(getContainerFood(foods).flesh),
+      // Red and orange food needs a larger colour distance to stand out on terracotta.
+      (glaze) =>
+        glaze !== GLAZES.terracotta ||
+        getColorDistance(glaze.color, pureeColor) > MIN_COLOR_DISTANCE * 1.6,
       (glaze) => neighbors.every((neighbor) => neighbor.glaze !== glaze),
     ]),
     accentColor: selectCandidate(random.shuffleItems(ACCENT_COLORS), [
       (color) => isDistinct(color, pureeColor),
       (color) => isDistinct(color, surfaceColor),
     ]),
-    variantIndex: predecessors.filter(
+    layoutIndex: predecessors.filter(
       (other) => other.recipe.illustration.form === recipe.illustration.form,
     ).length,
   };

@@ -1,4 +1,5 @@
 import { getFillingColor, type Dish } from '../dish';
+import { lightenColor } from '../graphics/color';
 import { ORIGIN, type Transform } from '../graphics/geometry';
 import {
   createPiece,
@@ -7,9 +8,11 @@ import {
   type Piece,
   type Shape,
 } from '../graphics/pieces';
+import { filterByRole } from '../ingredients/food';
 import { createDollop } from '../scene/puree';
-import type { Area } from './patterns';
-import { arrangeTopping } from './portions';
+import { createCrumb } from '../shapes/cuts';
+import { arrangeTopping } from './garnish';
+import { arrangeHeap, type Area } from './patterns';
 
 export interface ShellLayout {
   shell: Shape;
@@ -21,8 +24,11 @@ export interface ShellLayout {
 /** Draws a copy of `shell` at each placement, with the filling and the toppings of `dish` in it. */
 export function drawFilledShells(dish: Dish, { shell, cavity, placements }: ShellLayout): string {
   const { random, toppings } = dish;
-  const filling = createDollop(getFillingColor(dish), cavity.radius, cavity.aspectRatio);
-  const toppingScale = Math.min(0.9, 0.42 + cavity.radius / 150);
+  const fillingColor = getFillingColor(dish);
+  const filling = createDollop(fillingColor, cavity.radius, cavity.aspectRatio);
+  const isCoarse = filterByRole(dish.mixture ?? [], 'sprinkle').length > 0;
+  const crumb = createCrumb({ flesh: lightenColor(fillingColor, 0.3), skin: fillingColor }, 8);
+  const toppingScale = Math.min(1.05, 0.6 + cavity.radius / 150);
   const drawAtPlacements = (arrangePieces: () => Piece[]): string =>
     drawPieces(
       placements.flatMap((placement) => transformPieces(arrangePieces(), placement)),
@@ -31,6 +37,9 @@ export function drawFilledShells(dish: Dish, { shell, cavity, placements }: Shel
   return (
     drawAtPlacements(() => [createPiece(shell, ORIGIN)]) +
     drawAtPlacements(() => [createPiece(filling, cavity)]) +
-    drawAtPlacements(() => arrangeTopping(random, toppings, cavity, 0.8, toppingScale))
+    drawAtPlacements(() =>
+      arrangeHeap(random, isCoarse ? [crumb] : [], cavity, { coverage: 0.8 }),
+    ) +
+    drawAtPlacements(() => arrangeTopping(random, toppings, cavity, 0.62, toppingScale))
   );
 }

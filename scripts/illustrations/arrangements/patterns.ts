@@ -5,6 +5,7 @@ import {
   ORIGIN,
   transformPoint,
   type Point,
+  type Transform,
 } from '../graphics/geometry';
 import {
   createPiece,
@@ -14,6 +15,7 @@ import {
   type Shape,
 } from '../graphics/pieces';
 import { getCyclicItem, type Random } from '../graphics/random';
+import { createCluster } from '../shapes/cuts';
 
 /** An ellipse whose vertical radius is `radius * aspectRatio`, rotated by `angle`. */
 export interface Area extends Point {
@@ -30,7 +32,7 @@ interface HeapOptions {
   angleJitter?: number;
 }
 
-const MAX_HEAP_PIECE_COUNT = 520;
+const MAX_HEAP_PIECE_COUNT = 450;
 
 export function createCircularArea(radius: number, center = ORIGIN): Area {
   return { ...center, radius };
@@ -63,15 +65,13 @@ export function arrangeHeap(
   { coverage = 1.35, scale = 1, angleJitter = 180 }: HeapOptions = {},
 ): Piece[] {
   const share = (coverage * area.radius ** 2 * (area.aspectRatio ?? 1)) / shapes.length;
-  const instances = shapes.flatMap((shape) =>
-    mapRange(
-      Math.min(Math.max(1, share / (shape.radius * scale) ** 2), MAX_HEAP_PIECE_COUNT),
-      () => shape,
-    ),
-  );
+  const getCount = (shape: Shape): number => Math.max(1, share / (shape.radius * scale) ** 2);
+  const instances = shapes
+    .map((shape) => (getCount(shape) > MAX_HEAP_PIECE_COUNT ? createCluster(shape) : shape))
+    .flatMap((shape) => mapRange(getCount(shape), () => shape));
   if (instances.length === 0) return [];
   const inset = Math.max(
-    ...shapes.map((shape) => (getShapeExtent(shape) + shape.radius) * scale * 0.3),
+    ...instances.map((shape) => (getShapeExtent(shape) + shape.radius) * scale * 0.33),
   );
   const points = getSpiralPoints(random, area, instances.length, inset);
   return random.shuffleItems(instances).map((shape, index) =>
@@ -141,4 +141,12 @@ export function arrangeFan(random: Random, shape: Shape, area: Area, scale = 1):
 /** `count` points on a circle about the origin. */
 export function getRingPoints(count: number, radius: number, startAngle: number): Point[] {
   return mapRange(count, (index) => getPolarPoint(radius, startAngle + (index * 360) / count));
+}
+
+/** `count` placements on a circle about the origin, each pointing outwards. */
+export function getRadialPlacements(count: number, radius: number, startAngle = -75): Transform[] {
+  return getRingPoints(count, radius, startAngle).map((point, index) => ({
+    ...point,
+    angle: startAngle + 90 + (index * 360) / count,
+  }));
 }

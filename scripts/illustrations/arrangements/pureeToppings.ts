@@ -2,145 +2,169 @@ import { getPolarPoint, ORIGIN } from '../graphics/geometry';
 import { transformPieces, type Piece } from '../graphics/pieces';
 import type { Random } from '../graphics/random';
 import { filterByRole, type Food } from '../ingredients/food';
-import { arrangeArc, arrangeHeap, createCircularArea, type Area } from './patterns';
-import { arrangeDrizzles, arrangeGarnish, arrangePortion, arrangeTossed } from './portions';
+import { arrangeDrizzles, arrangeGarnish } from './garnish';
+import { arrangeArc, createCircularArea, type Area } from './patterns';
+import { arrangePortion, arrangeTossed } from './portions';
 
 /** Places `toppings` on a disc of purée of `radius`, leaving part of the purée visible. */
 export type ToppingLayout = (random: Random, toppings: readonly Food[], radius: number) => Piece[];
+
+const TOPPING_SCALE = 1.22;
+const MIN_PORTION_GRAMS = 8;
 
 function rotateRandomly(random: Random, pieces: Piece[]): Piece[] {
   return transformPieces(pieces, { ...ORIGIN, angle: random.getNumber(0, 360) });
 }
 
-function getCrescentAreas(radius: number): Area[] {
-  return [-46, 46, 0].map((angle) => ({
-    ...getPolarPoint(radius * 0.56, angle),
-    radius: radius * (angle ? 0.25 : 0.33),
-    aspectRatio: 1.35,
-    angle,
-  }));
+/** The toppings that are plentiful enough for a pile of their own. */
+function getPortions(toppings: readonly Food[]): Food[] {
+  return filterByRole(toppings, 'piece', 'leaf', 'sprinkle').filter(
+    ({ role, grams }) => role !== 'sprinkle' || grams >= MIN_PORTION_GRAMS,
+  );
+}
+
+/** Seeds stand in for pieces when the toppings have none. */
+function getBulkFoods(toppings: readonly Food[]): Food[] {
+  const pieces = filterByRole(toppings, 'piece', 'leaf');
+  return pieces.length > 0
+    ? pieces
+    : getPortions(toppings).map((food) => ({ ...food, role: 'piece' }));
+}
+
+/** Fine toppings spread over `spreadArea`, and herbs gathered on `herbArea`. */
+function arrangeFinish(
+  random: Random,
+  toppings: readonly Food[],
+  spreadArea: Area,
+  herbArea: Area,
+): Piece[] {
+  return [
+    ...arrangeGarnish(random, filterByRole(toppings, 'sprinkle', 'dusting'), spreadArea, 1.1),
+    ...arrangeGarnish(random, filterByRole(toppings, 'herb'), herbArea, 1.4),
+  ];
 }
 
 /** A tumble of toppings that follows one side of the rim. */
 export const arrangeCrescent: ToppingLayout = (random, toppings, radius) => {
-  const fanned = filterByRole(toppings, 'piece').find(({ shape }) => shape.isShingled);
-  const loose = toppings.filter((food) => food !== fanned);
-  const areas = getCrescentAreas(fanned ? radius * 0.84 : radius);
+  const foods = getBulkFoods(toppings);
+  const fanned = foods.find(({ shape }) => shape.isShingled);
+  const loose = foods.filter((food) => food !== fanned);
+  const areas = [-58, 58, 0].map((angle) => ({
+    ...getPolarPoint(radius * (fanned ? 0.42 : 0.56), angle),
+    radius: radius * (angle ? 0.26 : 0.36) * (fanned ? 0.8 : 1),
+    aspectRatio: 1.35,
+    angle,
+  }));
   return rotateRandomly(random, [
     ...arrangeDrizzles(toppings, createCircularArea(radius * 0.78), 'spiral'),
     ...(fanned
       ? arrangeArc(random, [fanned.shape], {
           radius: radius * 0.68,
-          startAngle: -72,
-          sweep: 144,
+          startAngle: -84,
+          sweep: 168,
           tilt: 18,
+          scale: TOPPING_SCALE,
         })
       : []),
-    ...areas.flatMap((area) => arrangeTossed(random, loose, area, fanned ? 0.7 : 1)),
-    ...areas.flatMap((area) => arrangeGarnish(random, toppings, area)),
+    ...areas.flatMap((area) => arrangeTossed(random, loose, area, 1.05, TOPPING_SCALE)),
+    ...arrangeFinish(
+      random,
+      toppings,
+      { x: radius * 0.2, y: 0, radius: radius * 0.42, aspectRatio: 1.7 },
+      createCircularArea(56, { x: radius * 0.32, y: 0 }),
+    ),
   ]);
 };
 
-export const arrangeMound: ToppingLayout = (random, toppings, radius) => {
-  const [first, ...others] = filterByRole(toppings, 'piece', 'leaf');
-  const center = createCircularArea(radius * 0.42);
-  return rotateRandomly(random, [
+export const arrangeMound: ToppingLayout = (random, toppings, radius) =>
+  rotateRandomly(random, [
     ...arrangeDrizzles(toppings, createCircularArea(radius * 0.82), 'spiral'),
-    ...(first ? arrangePortion(random, first, center) : []),
-    ...arrangeTossed(random, others, createCircularArea(radius * 0.52), 0.42),
-    ...arrangeGarnish(
+    ...arrangeTossed(
       random,
-      filterByRole(toppings, 'sprinkle', 'dusting'),
-      createCircularArea(radius * 0.72),
+      getBulkFoods(toppings),
+      createCircularArea(radius * 0.55),
+      1.15,
+      TOPPING_SCALE,
     ),
-    ...arrangeGarnish(random, toppings, createCircularArea(radius * 0.34), 1.15),
+    ...arrangeFinish(random, toppings, createCircularArea(radius * 0.78), createCircularArea(56)),
   ]);
-};
 
 /** One band of toppings across the middle. */
 export const arrangeBand: ToppingLayout = (random, toppings, radius) => {
-  const band = { x: radius * 0.14, y: 0, radius: radius * 0.32, aspectRatio: 2.7 };
+  const band = { x: radius * 0.16, y: 0, radius: radius * 0.42, aspectRatio: 2.1 };
   return rotateRandomly(random, [
     ...arrangeDrizzles(toppings, createCircularArea(radius * 0.8), 'spiral'),
-    ...arrangeTossed(random, toppings, band, 1.05),
-    ...arrangeGarnish(random, toppings, { ...band, radius: radius * 0.42, aspectRatio: 2 }, 1.1),
+    ...arrangeTossed(random, getBulkFoods(toppings), band, 1.05, TOPPING_SCALE),
+    ...arrangeFinish(
+      random,
+      toppings,
+      { ...band, x: 0, radius: radius * 0.55, aspectRatio: 1.5 },
+      band,
+    ),
   ]);
 };
 
 /** One parallel row for each topping. */
 export const arrangeRows: ToppingLayout = (random, toppings, radius) => {
-  const pieces = filterByRole(toppings, 'piece', 'leaf');
-  const sprinkles = filterByRole(toppings, 'sprinkle');
-  const foods = [
+  const portions = getPortions(toppings);
+  const pieces = filterByRole(portions, 'piece', 'leaf');
+  const ordered = [
     ...pieces.slice(0, 1),
-    ...sprinkles.slice(0, 1),
+    ...filterByRole(portions, 'sprinkle'),
     ...pieces.slice(1),
-    ...sprinkles.slice(1),
-  ].slice(0, 5);
-  let edge = radius * (foods.length > 3 ? 0.86 : 0.74);
+  ];
+  const foods = (ordered.length < 3 ? [...ordered, ...ordered.slice(0, 1)] : ordered).slice(0, 5);
+  let edge = radius * (foods.length > 3 ? 0.88 : 0.8);
   const rows = foods.flatMap((food) => {
-    const halfWidth = radius * (food.role === 'sprinkle' ? 0.115 : 0.19);
+    const halfWidth = radius * (food.shape.radius < 14 ? 0.13 : 0.21);
     const x = edge - halfWidth;
     edge -= halfWidth * 1.9;
-    const halfLength = Math.sqrt(radius ** 2 - x ** 2) * 0.93;
-    return arrangePortion(random, food, {
-      x,
-      y: 0,
-      radius: halfWidth,
-      aspectRatio: halfLength / halfWidth,
-    });
+    const halfLength = Math.sqrt(radius ** 2 - x ** 2) * 0.95;
+    return arrangePortion(
+      random,
+      food,
+      { x, y: 0, radius: halfWidth, aspectRatio: halfLength / halfWidth },
+      TOPPING_SCALE,
+    );
   });
   const finish = toppings.filter((food) => !foods.includes(food));
   return rotateRandomly(random, [
     ...arrangeDrizzles(toppings, createCircularArea(radius * 0.8)),
-    ...rows,
-    ...arrangeGarnish(random, finish, createCircularArea(radius * 0.36)),
-  ]);
-};
-
-/** A ring of the first topping around a cluster of the others. */
-export const arrangeWreath: ToppingLayout = (random, toppings, radius) => {
-  const [first, ...others] = filterByRole(toppings, 'piece', 'leaf');
-  const ring =
-    first && first.shape.radius >= 14
-      ? arrangeArc(random, [first.shape], { radius: radius * 0.72, sweep: 290, tilt: 40 })
-      : [0, 60, 120, 180, 240].flatMap((angle) =>
-          arrangeHeap(random, first ? [first.shape] : [], {
-            ...getPolarPoint(radius * 0.7, angle),
-            radius: radius * 0.16,
-            aspectRatio: 2.4,
-            angle,
-          }),
-        );
-  return rotateRandomly(random, [
-    ...arrangeDrizzles(toppings, createCircularArea(radius * 0.6), 'spiral'),
-    ...ring,
-    ...arrangeTossed(random, others, createCircularArea(radius * 0.3), 1.2),
-    ...arrangeGarnish(
+    ...arrangeFinish(
       random,
-      filterByRole(toppings, 'sprinkle', 'dusting'),
-      createCircularArea(radius * 0.8),
+      filterByRole(finish, 'sprinkle', 'dusting'),
+      createCircularArea(radius * 0.86),
+      createCircularArea(56),
     ),
-    ...arrangeGarnish(random, toppings, createCircularArea(radius * 0.28)),
+    ...rows,
+    ...arrangeGarnish(random, filterByRole(finish, 'herb'), createCircularArea(56), 1.4),
   ]);
 };
 
 /** A separate pile of each topping, side by side along the rim. */
 export const arrangeClusters: ToppingLayout = (random, toppings, radius) => {
-  const foods = filterByRole(toppings, 'piece', 'leaf', 'sprinkle');
-  const clusters = foods.slice(0, 5).flatMap((food, index) => {
-    const angle = index * 66;
+  const foods = getPortions(toppings).slice(0, 5);
+  if (foods.length < 3) return arrangeCrescent(random, toppings, radius);
+
+  const clusters = foods.flatMap((food, index) => {
+    const angle = index * (foods.length > 3 ? 70 : 80);
     const area = {
-      ...getPolarPoint(radius * 0.58, angle),
-      radius: radius * (food.role === 'sprinkle' ? 0.24 : 0.33),
-      aspectRatio: 1.3,
+      ...getPolarPoint(radius * 0.56, angle),
+      radius: radius * (food.shape.radius < 14 ? 0.28 : 0.37),
+      aspectRatio: 1.25,
       angle,
     };
-    return arrangePortion(random, food, area);
+    return arrangePortion(random, food, area, TOPPING_SCALE);
   });
   return rotateRandomly(random, [
     ...arrangeDrizzles(toppings, createCircularArea(radius * 0.8)),
+    ...arrangeFinish(
+      random,
+      filterByRole(toppings, 'sprinkle', 'dusting'),
+      createCircularArea(radius * 0.8),
+      createCircularArea(56),
+    ),
     ...clusters,
-    ...arrangeGarnish(random, toppings, createCircularArea(radius * 0.38)),
+    ...arrangeGarnish(random, filterByRole(toppings, 'herb'), createCircularArea(56), 1.4),
   ]);
 };

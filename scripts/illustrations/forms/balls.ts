@@ -1,7 +1,7 @@
+import { arrangeGarnish } from '../arrangements/garnish';
 import { arrangeHeap, createCircularArea, getRingPoints } from '../arrangements/patterns';
-import { arrangeGarnish } from '../arrangements/portions';
 import { getDough, type Dish } from '../dish';
-import { SHADOW_COLOR, WHITE } from '../graphics/color';
+import { SHADOW_COLOR } from '../graphics/color';
 import { createBlobPath, mapRange, ORIGIN, type Point } from '../graphics/geometry';
 import { createPiece, drawPieces, type Shape } from '../graphics/pieces';
 import { getCyclicItem } from '../graphics/random';
@@ -13,10 +13,10 @@ import { drawDough } from '../shapes/dough';
 const BALL_RADIUS = 70;
 const SPHERE_SHADING = createRadialGradient(
   [
-    [0, WHITE, 0.2],
-    [0.45, WHITE, 0],
-    [0.55, SHADOW_COLOR, 0],
-    [1, SHADOW_COLOR, 0.42],
+    [0, '#FFF2D0', 0.3],
+    [0.4, '#FFF2D0', 0],
+    [0.42, SHADOW_COLOR, 0],
+    [1, SHADOW_COLOR, 0.55],
   ],
   { x: 0.36, y: 0.32 },
   0.72,
@@ -44,7 +44,7 @@ const LAYOUTS: { drawVessel: (dish: Dish) => string; tiers: Point[][] }[] = [
 ];
 
 export function drawBalls(dish: Dish): string {
-  const { random, toppings, variantIndex } = dish;
+  const { random, toppings, layoutIndex } = dish;
   const dough = getDough(dish);
   const ball: Shape = {
     radius: 1,
@@ -58,10 +58,10 @@ export function drawBalls(dish: Dish): string {
         BALL_RADIUS,
       ),
   };
-  const coatings = filterByRole(toppings, 'sprinkle', 'piece', 'dusting')
+  const coatings = filterByRole(toppings, 'sprinkle', 'piece', 'dusting', 'herb')
     .map((food) => applyCut(food, 'minced').shape)
     .filter(({ radius }) => radius < 17);
-  const { drawVessel, tiers } = getCyclicItem(LAYOUTS, variantIndex);
+  const { drawVessel, tiers } = getCyclicItem(LAYOUTS, layoutIndex);
 
   const drawTier = (points: Point[]): string => {
     const centers = points.map(({ x, y }) => ({
@@ -70,8 +70,9 @@ export function drawBalls(dish: Dish): string {
     }));
     const coating = centers.flatMap((center, index) =>
       arrangeHeap(random, coatings, createCircularArea(BALL_RADIUS - 2, center), {
-        coverage: index % 2 ? 0.14 : 0.34,
-        scale: 0.85,
+        coverage:
+          (index % 2 ? 0.022 : 0.042) * Math.min(6, ...coatings.map(({ radius }) => radius)),
+        scale: 0.95,
       }),
     );
     return (

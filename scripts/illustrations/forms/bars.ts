@@ -1,4 +1,4 @@
-import { arrangeTopping } from '../arrangements/portions';
+import { arrangeTopping } from '../arrangements/garnish';
 import { getDough, type Dish } from '../dish';
 import { darkenColor } from '../graphics/color';
 import { createRectanglePath, mapRange, ORIGIN, transformPoint } from '../graphics/geometry';
@@ -12,7 +12,7 @@ const FINGERS = { columnCount: 4, rowCount: 2, width: 96, height: 196 };
 const GAP = 19;
 
 export function drawBars(dish: Dish): string {
-  const { random, title, toppings, variantIndex } = dish;
+  const { random, title, toppings, layoutIndex } = dish;
   const { columnCount, rowCount, width, height } = /bar|flapjack/i.test(title) ? FINGERS : SQUARES;
   const dough = getDough(dish);
   const outline = createRectanglePath(width, height, 9);
@@ -25,7 +25,7 @@ export function drawBars(dish: Dish): string {
       applyTransform(fillPath(outline, darkenColor(dough.color, 0.28)), { x: 2, y: 10 }) +
       drawDough(random, dough, outline, extent),
   };
-  const angle = variantIndex % 2 ? 8 : -7;
+  const angle = layoutIndex % 2 ? 8 : -7;
   const placements = mapRange(columnCount * rowCount, (index) => {
     const x = ((index % columnCount) - (columnCount - 1) / 2) * (width + GAP);
     const y = (Math.floor(index / columnCount) - (rowCount - 1) / 2) * (height + GAP + 4) - 4;

@@ -1,5 +1,5 @@
 import { drawFilledShells, type ShellLayout } from '../arrangements/filledShells';
-import { getRingPoints } from '../arrangements/patterns';
+import { getRadialPlacements } from '../arrangements/patterns';
 import { getContainerFood, type Dish } from '../dish';
 import {
   createRectanglePath,
@@ -8,10 +8,16 @@ import {
   transformPoint,
   type Transform,
 } from '../graphics/geometry';
+import { getCyclicItem } from '../graphics/random';
 import type { Food } from '../ingredients/food';
 import { drawBoard, drawPlate, drawTray } from '../scene/vessels';
 import { createShell } from '../shapes/containers';
 import { createLeaf, type LeafOptions } from '../shapes/leaves';
+
+const CUP_LAYOUTS = [
+  { count: 3, size: 272, distance: 138 },
+  { count: 4, size: 236, distance: 154 },
+];
 
 function getRowPlacements(count: number, spacing: number, angle: number): Transform[] {
   return mapRange(count, (index) => ({
@@ -20,13 +26,6 @@ function getRowPlacements(count: number, spacing: number, angle: number): Transf
       { ...ORIGIN, angle },
     ),
     angle: angle + (index % 2 ? 2 : -2),
-  }));
-}
-
-function getRadialPlacements(count: number, radius: number): Transform[] {
-  return getRingPoints(count, radius, -80).map((point, index) => ({
-    ...point,
-    angle: 10 + (index * 360) / count,
   }));
 }
 
@@ -39,7 +38,7 @@ function createLeafLayout(
   const shell = createLeaf({ ...leaf, length, width, stemLength: 0, ribWidth: 14 });
   return {
     shell,
-    cavity: { ...ORIGIN, radius: width * 0.3, aspectRatio: (length / width) * 1.08 },
+    cavity: { ...ORIGIN, radius: width * 0.33, aspectRatio: (length / width) * 1.05 },
     placements,
   };
 }
@@ -56,21 +55,25 @@ function getRowLayout(food: Food, angle: number): ShellLayout {
 }
 
 export function drawBoats(dish: Dish): string {
-  const { random, glaze, variantIndex } = dish;
+  const { random, glaze, layoutIndex } = dish;
   const food = getContainerFood(dish);
   const { leaf } = food;
   if (leaf && leaf.width / leaf.length > 0.7) {
+    const { count, size, distance } = getCyclicItem(CUP_LAYOUTS, layoutIndex);
     return (
       drawPlate(random, glaze) +
-      drawFilledShells(dish, createLeafLayout(leaf, 262, 262, getRadialPlacements(3, 136)))
+      drawFilledShells(
+        dish,
+        createLeafLayout(leaf, size, size, getRadialPlacements(count, distance)),
+      )
     );
   }
   if (leaf && food.id === 'endive') {
     return (
       drawPlate(random, glaze) +
-      drawFilledShells(dish, createLeafLayout(leaf, 236, 128, getRadialPlacements(6, 148)))
+      drawFilledShells(dish, createLeafLayout(leaf, 250, 164, getRadialPlacements(6, 150)))
     );
   }
-  const vessel = variantIndex % 2 ? drawTray(glaze, 560, 540) : drawBoard(random, 570, 530);
-  return vessel + drawFilledShells(dish, getRowLayout(food, variantIndex % 2 ? 14 : -12));
+  const vessel = layoutIndex % 2 ? drawTray(glaze, 560, 540) : drawBoard(random, 570, 530);
+  return vessel + drawFilledShells(dish, getRowLayout(food, layoutIndex % 2 ? 14 : -12));
 }

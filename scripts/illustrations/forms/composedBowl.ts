@@ -1,47 +1,43 @@
+import { drawDressedBed } from '../arrangements/bed';
+import { arrangeDrizzles, arrangeGarnish } from '../arrangements/garnish';
 import { createCircularArea } from '../arrangements/patterns';
-import {
-  arrangeBed,
-  arrangeDrizzles,
-  arrangeGarnish,
-  arrangePortion,
-  arrangeSectors,
-} from '../arrangements/portions';
-import { drawUnderlay } from '../arrangements/underlay';
+import { arrangePortion, arrangeSectors } from '../arrangements/portions';
 import type { Dish } from '../dish';
 import { drawPieces } from '../graphics/pieces';
 import { filterByRole } from '../ingredients/food';
 import { BOWL_FILL_RADIUS, drawBowl } from '../scene/vessels';
 
-export function drawComposedBowl({ random, glaze, bases, toppings }: Dish): string {
-  const bed = filterByRole(bases, 'piece', 'leaf', 'sprinkle');
-  const portions = filterByRole(toppings, 'piece', 'leaf');
+const MIN_SECTOR_GRAMS = 70;
+
+export function drawComposedBowl(dish: Dish): string {
+  const { random, glaze, toppings } = dish;
+  const portions = filterByRole(toppings, 'piece', 'leaf', 'sprinkle').filter(
+    ({ role, grams }) => role !== 'sprinkle' || grams >= MIN_SECTOR_GRAMS,
+  );
   const centerFood =
-    portions.length > 3 ? portions.findLast(({ shape }) => !shape.isShingled) : undefined;
+    portions.length > 5 ? portions.findLast(({ shape }) => !shape.isShingled) : undefined;
   const sectorFoods = portions.filter((food) => food !== centerFood);
+  const garnish = toppings.filter((food) => !portions.includes(food));
   const finish = [
-    ...(centerFood ? arrangePortion(random, centerFood, createCircularArea(76)) : []),
-    ...arrangeDrizzles(toppings, createCircularArea(170)),
+    ...(centerFood ? arrangePortion(random, centerFood, createCircularArea(70), 1.15) : []),
+    ...arrangeDrizzles(garnish, createCircularArea(170)),
     ...arrangeGarnish(
       random,
-      filterByRole(toppings, 'sprinkle', 'dusting'),
-      createCircularArea(160),
+      filterByRole(garnish, 'sprinkle', 'dusting'),
+      createCircularArea(170),
+      1.15,
     ),
-    ...arrangeGarnish(
-      random,
-      filterByRole(toppings, 'herb'),
-      createCircularArea(centerFood ? 130 : 70),
-      1.1,
-    ),
+    ...arrangeGarnish(random, filterByRole(garnish, 'herb'), createCircularArea(60), 1.4),
   ];
   return (
     drawBowl(random, glaze) +
-    drawUnderlay(bases, BOWL_FILL_RADIUS + 8) +
-    drawPieces(arrangeBed(random, bed, BOWL_FILL_RADIUS), random) +
+    drawDressedBed(dish, BOWL_FILL_RADIUS) +
     drawPieces(
       arrangeSectors(
         random,
-        sectorFoods.length > 2 ? sectorFoods : [...sectorFoods, ...bed.slice(0, 1)],
-        BOWL_FILL_RADIUS - 8,
+        sectorFoods,
+        BOWL_FILL_RADIUS - 4,
+        Math.max(0, 4 - sectorFoods.length),
       ),
       random,
     ) +

@@ -20,13 +20,13 @@ export function drawPuddingJar({
   bases,
   extras,
   toppings,
-  variantIndex,
+  layoutIndex,
 }: Dish): string {
   const hasChia = [...bases, ...extras].some(({ id }) => id === 'chia-seed');
   const colors = hasChia ? ['#3E3630', '#6A6056'] : [darkenColor(pureeColor, 0.2)];
   const drawSeeds = (center: Point): string =>
     drawSpeckles(random, {
-      count: 330,
+      count: hasChia ? 420 : 120,
       areaRadius: GLASS_FILL_RADIUS - 3,
       center,
       size: 2.3,
@@ -43,7 +43,10 @@ export function drawPuddingJar({
       drawSeeds({ x: 0, y: 0 }) +
       drawWallShadow(GLASS_FILL_RADIUS, 0.16) +
       drawGlassRim() +
-      drawPieces(getCyclicItem(LAYOUTS, variantIndex)(random, toppings, GLASS_FILL_RADIUS), random),
+      drawPieces(
+        getCyclicItem(LAYOUTS, layoutIndex)(random, toppings, GLASS_FILL_RADIUS + 8),
+        random,
+      ),
     GLASS_MOUTH,
   );
 }

@@ -1,17 +1,17 @@
-import { arrangeHeap, createCircularArea, getRingPoints } from '../arrangements/patterns';
-import { arrangeGarnish } from '../arrangements/portions';
+import { arrangeGarnish } from '../arrangements/garnish';
+import { arrangeHeap, createCircularArea } from '../arrangements/patterns';
 import { getContainerFood, getFillingColor, type Dish } from '../dish';
-import { getPolarPoint, mapRange, ORIGIN, type Point } from '../graphics/geometry';
+import { lightenColor } from '../graphics/color';
+import { getPolarPoint, mapRange, type Point } from '../graphics/geometry';
 import { createPiece, drawPieces, type Piece } from '../graphics/pieces';
 import { applyCut, filterByRole } from '../ingredients/food';
-import { drawPlate, drawTray } from '../scene/vessels';
+import { drawTray } from '../scene/vessels';
 import { createCylinderWall, createRollFace } from '../shapes/containers';
 import { createCrumb } from '../shapes/cuts';
 
 const ROLL_RADIUS = 72;
 const ROLL_HEIGHT = 26;
 
-const RING_CENTERS = [ORIGIN, ...getRingPoints(6, 162, 0)];
 const GRID_CENTERS = mapRange(9, (index) => ({
   x: ((index % 3) - 1) * 160,
   y: (Math.floor(index / 3) - 1) * 160,
@@ -24,41 +24,34 @@ function arrangeFilling({ random, toppings }: Dish, center: Point): Piece[] {
       22,
       getPolarPoint(foods.length > 1 ? 21 : 0, startAngle + (index * 360) / foods.length, center),
     );
-    const { shape } = applyCut(
-      food,
-      food.shape.material === 'strand' || food.role === 'leaf' ? 'minced' : 'diced',
-    );
+    const { shape } = applyCut(food, 'diced');
     return arrangeHeap(random, [shape], area, {
       coverage: 1.3,
-      scale: Math.min(1.05, 22 / shape.radius),
+      scale: 20 / shape.radius,
     });
   });
 }
 
 export function drawRolls(dish: Dish): string {
-  const { random, glaze, toppings, variantIndex } = dish;
+  const { random, glaze, toppings } = dish;
   const wrapper = getContainerFood(dish);
-  const isNori = wrapper.id === 'nori-sheet';
+
   const fillingColor = getFillingColor(dish);
-  const isOnTray = variantIndex % 2 === 0;
-  const centers = (isOnTray ? GRID_CENTERS : RING_CENTERS).map(({ x, y }) => ({
+
+  const centers = GRID_CENTERS.map(({ x, y }) => ({
     x: x + random.getJitter(5),
     y: y - ROLL_HEIGHT / 2 + random.getJitter(4),
   }));
-  const wall = createCylinderWall(
-    isNori ? wrapper.skin : wrapper.flesh,
-    ROLL_RADIUS - 1,
-    ROLL_HEIGHT,
-  );
-  const face = createRollFace(wrapper, fillingColor, ROLL_RADIUS, isNori ? 1 : 3);
-  const grain = createCrumb({ flesh: fillingColor, skin: fillingColor }, 6);
+  const wall = createCylinderWall(wrapper.skin, ROLL_RADIUS - 1, ROLL_HEIGHT);
+  const face = createRollFace(wrapper, fillingColor, ROLL_RADIUS, 1);
+  const grain = createCrumb({ flesh: lightenColor(fillingColor, 0.5), skin: fillingColor }, 7);
   return (
-    (isOnTray ? drawTray(glaze, 556, 556) : drawPlate(random, glaze)) +
+    drawTray(glaze, 556, 556) +
     [
       centers.map((center) => createPiece(wall, center)),
       centers.map((center) => createPiece(face, center)),
       centers.flatMap((center) =>
-        arrangeHeap(random, [grain], createCircularArea(isNori ? 62 : 46, center), {
+        arrangeHeap(random, [grain], createCircularArea(62, center), {
           coverage: 0.6,
         }),
       ),

@@ -1,6 +1,6 @@
 import { drawFilledShells } from '../arrangements/filledShells';
+import { arrangeTopping } from '../arrangements/garnish';
 import { createCircularArea, getRingPoints } from '../arrangements/patterns';
-import { arrangeTopping } from '../arrangements/portions';
 import { getContainerFood, getDough, type Dish } from '../dish';
 import { createBlobPath, ORIGIN } from '../graphics/geometry';
 import { createPiece, drawPieces, type Shape } from '../graphics/pieces';
@@ -22,7 +22,7 @@ function drawToppedSlices(dish: Dish): string {
     draw: (random) =>
       applyTransform(slice.draw(random), { ...ORIGIN, scale: ROUND_RADIUS / slice.radius }),
   };
-  return drawFilledShells(dish, { shell, cavity: createCircularArea(48), placements: CENTERS });
+  return drawFilledShells(dish, { shell, cavity: createCircularArea(52), placements: CENTERS });
 }
 
 function drawCookies(dish: Dish): string {

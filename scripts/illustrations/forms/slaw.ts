@@ -1,20 +1,16 @@
-import { arrangeHeap, createCircularArea } from '../arrangements/patterns';
-import { arrangeTopping, getShapes } from '../arrangements/portions';
-import { drawUnderlay } from '../arrangements/underlay';
+import { drawBed } from '../arrangements/bed';
+import { arrangeTopping } from '../arrangements/garnish';
+import { createCircularArea } from '../arrangements/patterns';
 import type { Dish } from '../dish';
 import { drawPieces } from '../graphics/pieces';
 import { applyCut } from '../ingredients/food';
 import { drawBowl, drawPlate } from '../scene/vessels';
 
-export function drawSlaw({ random, glaze, bases, toppings, variantIndex }: Dish): string {
-  const strands = getShapes(bases.map((food) => applyCut(food, 'shredded')));
+export function drawSlaw({ random, glaze, bases, toppings, layoutIndex }: Dish): string {
+  const strands = bases.map((food) => applyCut(food, 'shredded'));
   return (
-    (variantIndex % 2 ? drawPlate(random, glaze) : drawBowl(random, glaze)) +
-    drawUnderlay(bases, 222) +
-    drawPieces(
-      arrangeHeap(random, strands, createCircularArea(232), { coverage: 1.7, scale: 1.25 }),
-      random,
-    ) +
-    drawPieces(arrangeTopping(random, toppings, createCircularArea(196), 0.42, 1.1), random)
+    (layoutIndex % 2 ? drawPlate(random, glaze) : drawBowl(random, glaze)) +
+    drawBed(random, strands, 236, 1.3) +
+    drawPieces(arrangeTopping(random, toppings, createCircularArea(200), 0.4, 1.28), random)
   );
 }

@@ -1,43 +1,18 @@
 import { drawFilledShells, type ShellLayout } from '../arrangements/filledShells';
-import { getRingPoints } from '../arrangements/patterns';
+import { getRadialPlacements } from '../arrangements/patterns';
 import { getContainerFood, type Dish } from '../dish';
-import {
-  createEllipsePath,
-  createScallopedPath,
-  ORIGIN,
-  type Transform,
-} from '../graphics/geometry';
+import { darkenColor } from '../graphics/color';
+import { createEllipsePath, ORIGIN } from '../graphics/geometry';
 import { strokePath } from '../graphics/svg';
 import type { Food } from '../ingredients/food';
 import { drawPlate } from '../scene/vessels';
+import { createDriedFruit } from '../shapes/berries';
 import { createShell } from '../shapes/containers';
 
-const PEAR_OUTLINE =
-  'M0-160C52-160 62-104 84-52C140 60 98 156 0 156C-98 156-140 60-84-52C-62-104-52-160 0-160Z';
 const PEPPER_OUTLINE =
   'M0-104C50-136 108-112 104-40C100 40 84 128 34 122Q0 112-34 122C-84 128-100 40-104-40C-108-112-50-136 0-104Z';
-const PAIR_PLACEMENTS: Transform[] = [
-  { x: -112, y: -14, angle: -8 },
-  { x: 114, y: 18, angle: 188 },
-];
-const BITE_SIZED_IDS = [
-  'date',
-  'dried-apricot',
-  'dried-fig',
-  'prune',
-  'apricot',
-  'fig',
-  'cherry-tomato',
-];
 
-function getRingPlacements(count: number, radius: number): Transform[] {
-  return getRingPoints(count, radius, -70).map((point, index) => ({
-    ...point,
-    angle: 20 + (index * 360) / count,
-  }));
-}
-
-function getLayout(food: Food): ShellLayout {
+function getLayout(food: Food, layoutIndex: number): ShellLayout {
   if (food.id.endsWith('bell-pepper')) {
     const shell = createShell(food, PEPPER_OUTLINE, 140);
     return {
@@ -46,33 +21,30 @@ function getLayout(food: Food): ShellLayout {
         draw: (random) => shell.draw(random) + strokePath('M0-102Q2-124 14-134', '#5C9A38', 17),
       },
       cavity: { x: 0, y: 2, radius: 77, aspectRatio: 1.2 },
-      placements: getRingPlacements(3, 134),
+      placements: getRadialPlacements(3, 134),
     };
   }
-  if (['avocado', 'papaya', 'pear'].includes(food.id)) {
-    const colors = food.id === 'avocado' ? { flesh: food.flesh, skin: '#2C421C' } : food;
+  if (food.id === 'date') {
     return {
-      shell: createShell(colors, PEAR_OUTLINE, 165),
-      cavity: { x: 0, y: 30, radius: 76, aspectRatio: 1.25 },
-      placements: PAIR_PLACEMENTS,
+      shell: { ...createDriedFruit(darkenColor(food.skin, 0.28), 60), radius: 1 },
+      cavity: { ...ORIGIN, radius: 27, aspectRatio: 2.4 },
+      placements: [{ ...ORIGIN, angle: 50 }, ...getRadialPlacements(7, 166)],
     };
   }
-  if (BITE_SIZED_IDS.includes(food.id)) {
-    return {
-      shell: createShell(food, createEllipsePath(52, 80), 82),
-      cavity: { ...ORIGIN, radius: 27, aspectRatio: 2.2 },
-      placements: [{ ...ORIGIN, angle: 50 }, ...getRingPlacements(7, 165)],
-    };
-  }
+  const placements =
+    layoutIndex % 2
+      ? getRadialPlacements(3, 134).map((placement) => ({ ...placement, scale: 1.14 }))
+      : getRadialPlacements(5, 158).map((placement) => ({ ...placement, scale: 0.9 }));
   return {
-    shell: createShell(food, createScallopedPath(100, 6, 4), 104),
-    cavity: { ...ORIGIN, radius: 73 },
-    placements: getRingPlacements(4, 146),
+    shell: createShell(food, createEllipsePath(100), 104),
+    cavity: { ...ORIGIN, radius: 76 },
+    placements,
   };
 }
 
 export function drawStuffed(dish: Dish): string {
   return (
-    drawPlate(dish.random, dish.glaze) + drawFilledShells(dish, getLayout(getContainerFood(dish)))
+    drawPlate(dish.random, dish.glaze) +
+    drawFilledShells(dish, getLayout(getContainerFood(dish), dish.layoutIndex))
   );
 }

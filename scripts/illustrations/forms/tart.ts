@@ -1,37 +1,29 @@
+import { arrangeTopping } from '../arrangements/garnish';
 import { arrangeArc, createCircularArea } from '../arrangements/patterns';
-import { arrangeTopping } from '../arrangements/portions';
-import { getContainerFood, getFillingColor, type Dish } from '../dish';
-import { createScallopedPath, createSectorPath, getPolarPoint, ORIGIN } from '../graphics/geometry';
+import { createDough, getFillingColor, type Dish } from '../dish';
+import { createSectorPath, getPolarPoint, ORIGIN } from '../graphics/geometry';
 import { applyMaterial, drawCastShadow } from '../graphics/lighting';
 import { drawPieces } from '../graphics/pieces';
 import { applyClip, applyTransform } from '../graphics/svg';
-import { filterByRole, getPureeColor } from '../ingredients/food';
+import { filterByRole } from '../ingredients/food';
 import { drawPuree } from '../scene/puree';
 import { drawPlate, drawWallShadow } from '../scene/vessels';
-import { drawDough } from '../shapes/dough';
+import { drawCrust } from '../shapes/dough';
 
 const CRUST_RADIUS = 226;
 const FILLING_RADIUS = 192;
 const SLICE_SWEEP = 52;
 
 function drawWholeTart(dish: Dish): string {
-  const { random, extras, toppings } = dish;
-  const crustFoods = [getContainerFood(dish), ...extras.filter(({ id }) => id === 'date')];
-  const crust = {
-    color: getPureeColor(crustFoods),
-    fleckColors: crustFoods.map(({ skin }) => skin),
-  };
+  const { random, bases, toppings } = dish;
   const slices = filterByRole(toppings, 'piece').find(({ shape }) => shape.isShingled);
   const rosette = slices
-    ? [138, 62].flatMap((radius) =>
-        arrangeArc(random, [slices.shape], { radius, tilt: 30, scale: 0.9 }),
+    ? [138, 54].flatMap((radius) =>
+        arrangeArc(random, [slices.shape], { radius, scale: 1.1, spacing: 2.2 }),
       )
     : [];
   return (
-    applyMaterial(
-      drawDough(random, crust, createScallopedPath(CRUST_RADIUS, 24, 9), CRUST_RADIUS),
-      'dough',
-    ) +
+    applyMaterial(drawCrust(random, createDough(bases), CRUST_RADIUS), 'dough') +
     drawPuree(random, getFillingColor(dish), FILLING_RADIUS, 'thick') +
     drawWallShadow(FILLING_RADIUS) +
     drawPieces(
@@ -41,7 +33,7 @@ function drawWholeTart(dish: Dish): string {
           random,
           toppings.filter((food) => food !== slices),
           createCircularArea(176),
-          slices ? 0.2 : 0.6,
+          slices ? 0.13 : 0.6,
           1,
         ),
       ],

@@ -20,13 +20,13 @@ interface MaterialProperties {
 
 const MATERIALS = {
   seed: { bevel: 0.9, height: 1.4, gloss: 0, roughness: 0, shadowOffset: 1.2 },
-  strand: { bevel: 1.6, height: 2.6, gloss: 0.3, roughness: 0, shadowOffset: 2.6 },
+  strand: { bevel: 1.6, height: 2, gloss: 0.26, roughness: 0, shadowOffset: 2.6 },
   slice: { bevel: 1.7, height: 3, gloss: 0.4, roughness: 0, shadowOffset: 3.4 },
   leaf: { bevel: 3, height: 3.5, gloss: 0.15, roughness: 0, shadowOffset: 4 },
   chunk: { bevel: 3, height: 5.5, gloss: 0.5, roughness: 0, shadowOffset: 3.6 },
   whole: { bevel: 8, height: 15, gloss: 0.3, roughness: 0, shadowOffset: 8 },
   dough: { bevel: 4.5, height: 9, gloss: 0.12, roughness: 0.3, shadowOffset: 7 },
-  sauce: { bevel: 2.8, height: 4, gloss: 0.7, roughness: 0, shadowOffset: 0.8 },
+  sauce: { bevel: 2.2, height: 2.2, gloss: 0.6, roughness: 0, shadowOffset: 0.8 },
 } satisfies Record<string, MaterialProperties>;
 
 export type Material = keyof typeof MATERIALS;
@@ -35,7 +35,7 @@ const CANVAS_BOUNDS: Bounds = { left: -520, top: -400, right: 520, bottom: 400 }
 const LIGHT_SOURCE = '<feDistantLight azimuth="230" elevation="50"/>';
 
 // Maps the diffuse term of a level surface, sin(50°), to white, and steeper slopes to warm shade.
-const WARM_SHADE_MATRIX = '.5 0 0 0 .617  .62 0 0 0 .525  .78 0 0 0 .402  0 0 0 0 1';
+const WARM_SHADE_MATRIX = '.34 0 0 0 .745  .54 0 0 0 .59  .8 0 0 0 .39  0 0 0 0 1';
 
 function applyFilter(
   markup: string,
@@ -79,7 +79,7 @@ export function applyMaterial(markup: string, material: Material, bounds = CANVA
     ${createLighting('SourceGraphic', height, gloss)}
     <feGaussianBlur in="SourceAlpha" stdDeviation="${shadowOffset}"/>
     <feOffset dx="${shadowOffset * 0.7}" dy="${shadowOffset}"/>
-    <feColorMatrix values="0 0 0 0 .15  0 0 0 0 .07  0 0 0 0 .03  0 0 0 .42 0"/>
+    <feColorMatrix values="0 0 0 0 .2  0 0 0 0 .07  0 0 0 0 .02  0 0 0 .38 0"/>
     <feComposite in="lit"/>`;
   return applyFilter(markup, primitives, bounds);
 }
@@ -117,4 +117,14 @@ export function drawCastShadow(outline: string, elevation: number): string {
       offset * 0.6,
     );
   return drawShadow(elevation, 0.3) + drawShadow(elevation / 4, 0.26);
+}
+
+/** Shades the side of a large pile that faces away from the light, which gives it volume. */
+export function applyMoundShading(markup: string): string {
+  const primitives = `
+    <feGaussianBlur in="SourceAlpha" stdDeviation="26"/>
+    <feOffset dx="-20" dy="-26"/>
+    <feColorMatrix values="0 0 0 0 .22  0 0 0 0 .1  0 0 0 0 .02  0 0 0 -.26 .26"/>
+    <feComposite in2="SourceGraphic" operator="atop"/>`;
+  return applyFilter(markup, primitives, CANVAS_BOUNDS);
 }

@@ -106,8 +106,13 @@ export function applyClip(markup: string, pathData: string): string {
   return `${clip.markup}<g clip-path="${clip.url}">${markup}</g>`;
 }
 
-/** A document with its origin at the centre, and each definition kept once. */
-export function createDocument(markup: string, { width, height }: Size): string {
+/** Lighting filters treat the edge of the canvas as the edge of a shape, so a margin is drawn and cropped. */
+const BLEED_PX = 24;
+
+/** A document of `size` plus the bleed, with its origin at the centre and each definition kept once. */
+export function createDocument(markup: string, size: Size): string {
+  const width = size.width + 2 * BLEED_PX;
+  const height = size.height + 2 * BLEED_PX;
   const definitionPattern = /<defs>.*?<\/defs>/gs;
   const definitions = [...new Set(markup.match(definitionPattern))].join('');
   return (

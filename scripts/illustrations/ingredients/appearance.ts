@@ -1,22 +1,15 @@
 import { blendColors, lightenColor } from '../graphics/color';
 import type { Shape } from '../graphics/pieces';
-import {
-  createBaton,
-  createCrescent,
-  createCrumb,
-  createCube,
-  createFlake,
-  createRibbon,
-  createShred,
-} from '../shapes/cuts';
+import { createBaton, createCrescent, createCrumb, createCube } from '../shapes/cuts';
 import { createLeaf, type LeafOptions } from '../shapes/leaves';
-import { createDusting } from '../shapes/nuts';
+import { createDusting, createNutFlake } from '../shapes/nuts';
 import type { ProduceColors } from '../shapes/shading';
 import { createRoundSlice } from '../shapes/slices';
+import { createFlake, createRibbon, createShred } from '../shapes/strands';
 import type { Cut } from './cut';
 
 /** Decides where an arrangement puts an ingredient, and how much of it. */
-export type Role = 'piece' | 'leaf' | 'herb' | 'sprinkle' | 'dusting' | 'liquid';
+export type Role = 'piece' | 'leaf' | 'herb' | 'sprinkle' | 'dusting' | 'liquid' | 'wedge';
 
 export interface Appearance extends ProduceColors {
   role: Role;
@@ -33,10 +26,13 @@ export interface Appearance extends ProduceColors {
 
 export type AppearancesById = Record<string, Appearance>;
 
-interface ProduceOptions extends Partial<Record<Cut, Shape>> {
+/** A halved fruit keeps its default shape unless its appearance says otherwise. */
+type KnifeCut = Exclude<Cut, 'halved'>;
+
+interface ProduceOptions extends Partial<Record<KnifeCut, Shape>> {
   pureeColor?: string;
   tintStrength?: number;
-  defaultCut?: Cut;
+  defaultCut?: KnifeCut;
   prop?: Shape;
   /** The skin is removed before cutting. */
   isPeeled?: boolean;
@@ -53,9 +49,9 @@ export function defineProduce(colors: ProduceColors, options: ProduceOptions): A
     ...shapes
   } = options;
   const cutColors = isPeeled ? { flesh: colors.flesh, skin: colors.flesh } : colors;
-  const cutShapes: Record<Cut, Shape> = {
+  const cutShapes: Record<KnifeCut, Shape> = {
     diced: createCube(cutColors),
-    minced: createCube(cutColors, 16),
+    minced: createCube(cutColors, 20),
     shredded: createShred({
       ...cutColors,
       skin: blendColors(cutColors.flesh, cutColors.skin, 0.3),
@@ -103,7 +99,7 @@ export function defineLeaf(
   tintStrength: number,
 ): Appearance {
   const colors = { flesh: leaf.baseColor ?? lightenColor(leaf.color, 0.2), skin: leaf.color };
-  const shred = createShred(colors, 88, 9, 0.34);
+  const shred = createShred(colors, 96, 21, 0.26);
   const chopped = createLeaf({
     ...leaf,
     length: 70,
@@ -129,7 +125,7 @@ export function defineLeaf(
 }
 
 export function defineHerb(color: string, shape: Shape, prop = shape): Appearance {
-  const fleck = createFlake(color, 17, 9);
+  const fleck = createFlake(color, 20, 12);
   return {
     ...defineUncut('herb', color, 5, shape, prop),
     cutShapes: { minced: fleck, diced: fleck },
@@ -139,9 +135,9 @@ export function defineHerb(color: string, shape: Shape, prop = shape): Appearanc
 export function defineNut(colors: ProduceColors, shape: Shape): Appearance {
   const crumb = createCrumb(colors, 10);
   return {
-    ...defineUncut('piece', blendColors(colors.flesh, colors.skin, 0.22), 1.4, shape, shape),
+    ...defineUncut('piece', blendColors(colors.flesh, colors.skin, 0.14), 1.4, shape, shape),
     ...colors,
-    cutShapes: { diced: crumb, minced: crumb, sliced: createFlake(colors.flesh, 38, 20) },
+    cutShapes: { diced: crumb, minced: crumb, sliced: createNutFlake(colors) },
   };
 }
 

@@ -7,6 +7,7 @@ const CUT_PATTERNS = [
   ['diced', /dice|cube|chop|chunk/],
   ['wedge', /wedge|segment|quarter/],
   ['sliced', /slice|shave|round|coin|ring|half-moon/],
+  ['halved', /halve/],
 ] as const;
 
 export type Cut = (typeof CUT_PATTERNS)[number][0];

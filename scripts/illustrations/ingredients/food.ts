@@ -3,6 +3,7 @@ import type { Shape } from '../graphics/pieces';
 import type { Appearance, Role } from './appearance';
 import { parseCut, type Cut } from './cut';
 import { getAppearance } from './index';
+import { getVarietyOverrides } from './varieties';
 
 /** An ingredient as one recipe prepares it. */
 export interface Food extends Appearance {
@@ -12,14 +13,14 @@ export interface Food extends Appearance {
 }
 
 // Averaging in RGB loses saturation that a real purée keeps.
-const PUREE_SATURATION = 1.14;
+const PUREE_SATURATION = 1.08;
 
-export function getCutShape(appearance: Appearance, cut: Cut | undefined): Shape {
+function getCutShape(appearance: Appearance, cut: Cut | undefined): Shape {
   return (cut && appearance.cutShapes[cut]) ?? appearance.defaultShape;
 }
 
 export function createFood(id: string, grams: number, preparation?: string): Food {
-  const appearance = getAppearance(id);
+  const appearance = { ...getAppearance(id), ...getVarietyOverrides(id, preparation) };
   return { ...appearance, id, grams, shape: getCutShape(appearance, parseCut(preparation)) };
 }
 

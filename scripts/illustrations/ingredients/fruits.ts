@@ -1,23 +1,20 @@
+import type { Shape } from '../graphics/pieces';
 import {
   BLUEBERRY,
   createAggregateBerry,
   createKernel,
   createSphere,
+  PASSION_FRUIT_PULP,
   WHOLE_STRAWBERRY,
 } from '../shapes/berries';
 import { createCitrusSegment, createCitrusWedge, createCitrusWheel } from '../shapes/citrus';
 import { createCrescent, createCube } from '../shapes/cuts';
+import { AVOCADO_HALF, createPearHalf, MANGO_CHEEK } from '../shapes/fruitHalves';
 import type { ProduceColors } from '../shapes/shading';
-import { createRoundSlice, createTriangle, STRAWBERRY_HALF } from '../shapes/slices';
-import {
-  AVOCADO_HALF,
-  BANANA,
-  createPearHalf,
-  createRoundFruit,
-  MANGO_CHEEK,
-} from '../shapes/wholeProduce';
+import { createTriangle, STRAWBERRY_HALF } from '../shapes/shapedSlices';
+import { createRoundSlice } from '../shapes/slices';
+import { BANANA, createRoundFruit } from '../shapes/wholeFruit';
 import { defineProduce, defineUncut, type Appearance, type AppearancesById } from './appearance';
-import type { Shape } from '../graphics/pieces';
 
 const APPLE = { flesh: '#FAF0C8', skin: '#D62F35' };
 const GREEN_APPLE = { flesh: '#F3F4C6', skin: '#8CC435' };
@@ -26,10 +23,14 @@ const BANANA_FLESH = { flesh: '#FAEDBC', skin: '#EFD98E' };
 const FIG = { flesh: '#C94A56', skin: '#56284E' };
 const KIWI = { flesh: '#8CC63A', skin: '#6E9A2A' };
 const PAPAYA = { flesh: '#FB7F3C', skin: '#B9B236' };
-const PASSION_FRUIT = { flesh: '#F6B21B', skin: '#5C2440' };
+const PASSION_FRUIT_HALF = createRoundSlice(
+  { flesh: '#F6B21B', skin: '#5C2440' },
+  42,
+  'passionFruit',
+);
 const PEAR = { flesh: '#F8F2CE', skin: '#B4BE42' };
 const PERSIMMON = { flesh: '#FB9A26', skin: '#EE6612' };
-const PINEAPPLE = { flesh: '#FBDA4C', skin: '#A2842E' };
+const PINEAPPLE = { flesh: '#FBDA4C', skin: '#C79C2C' };
 const STRAWBERRY = { flesh: '#F5655C', skin: '#D81B2E' };
 const WATERMELON = { flesh: '#F54E5A', skin: '#2F7F3A' };
 
@@ -48,7 +49,7 @@ function defineSweetCitrus(colors: ProduceColors, radius: number): Appearance {
 function defineSourCitrus(colors: ProduceColors, juiceColor: string): Appearance {
   return {
     ...defineUncut(
-      'piece',
+      'wedge',
       juiceColor,
       0.3,
       createCitrusWedge(colors, 52),
@@ -114,16 +115,16 @@ export const FRUIT_APPEARANCES: AppearancesById = {
     prop: BANANA,
   }),
   blackberry: defineBerry('#561444', 3.4, createAggregateBerry('#39203F')),
-  blueberry: defineBerry('#54287A', 3.2, BLUEBERRY),
+  blueberry: defineBerry('#5E2A76', 2.6, BLUEBERRY),
   cantaloupe: defineMelon({ flesh: '#FCAB5C', skin: '#A9B56C' }),
-  cherry: defineBerry('#8E1234', 2.8, createSphere('#9C1230', 20)),
+  cherry: defineBerry('#8E1234', 2.8, createSphere('#B0122E', 22)),
   fig: defineProduce(FIG, {
     pureeColor: '#B47268',
     sliced: createRoundSlice(FIG, 36, 'fig'),
     wedge: createRoundSlice(FIG, 34, 'fig'),
     prop: createRoundSlice(FIG, 44, 'fig'),
   }),
-  grape: defineBerry('#8C3A66', 1, createSphere('#8A3062', 17, 1.22)),
+  grape: defineBerry('#8C3A66', 1, createSphere('#8A3062', 19, 1.22)),
   grapefruit: defineSweetCitrus({ flesh: '#F8705E', skin: '#F9A648' }, 54),
   'honeydew-melon': defineMelon({ flesh: '#CDE79A', skin: '#E4E08A' }),
   kiwi: defineProduce(KIWI, {
@@ -153,7 +154,10 @@ export const FRUIT_APPEARANCES: AppearancesById = {
     sliced: createCrescent(PAPAYA),
     prop: createPearHalf(PAPAYA, '#2A1C16', 34),
   }),
-  'passion-fruit': defineBerry('#F6B21B', 1.5, createRoundSlice(PASSION_FRUIT, 42, 'passionFruit')),
+  'passion-fruit': {
+    ...defineUncut('piece', '#F6B21B', 1.5, PASSION_FRUIT_PULP, PASSION_FRUIT_HALF),
+    cutShapes: { halved: PASSION_FRUIT_HALF },
+  },
   peach: defineStoneFruit({ flesh: '#FDBF55', skin: '#E4503A' }, 58, '#FBB45C'),
   pear: defineProduce(PEAR, {
     pureeColor: '#E6E0A2',

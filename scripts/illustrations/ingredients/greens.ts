@@ -1,12 +1,13 @@
-import { createRing, createShred } from '../shapes/cuts';
 import {
   createFlatLeaf,
   createFrond,
   createLeafSprig,
   createSprout,
+  createWatercress,
   createWoodySprig,
 } from '../shapes/herbs';
 import { createLeaf, type LeafOptions } from '../shapes/leaves';
+import { createRing, createShred } from '../shapes/strands';
 import {
   defineHerb,
   defineLeaf,
@@ -17,11 +18,12 @@ import {
 
 const BASIL: LeafOptions = { color: '#3E9C38', length: 58, width: 38 };
 const MINT: LeafOptions = { color: '#4CAE4E', length: 52, width: 34, edge: 'serrated' };
-const WATERCRESS = createSprout('#449A38', 15);
+const WATERCRESS = createWatercress('#4CA23A');
 
 function defineCabbage(leaf: LeafOptions, pureeColor: string, tintStrength: number): Appearance {
   const appearance = defineLeaf(leaf, pureeColor, tintStrength);
-  return { ...appearance, role: 'piece', defaultShape: createShred(appearance, 92, 8, 0.34) };
+  const shred = createShred(appearance, 104, 14, 0.3);
+  return { ...appearance, role: 'piece', defaultShape: shred, cutShapes: { shredded: shred } };
 }
 
 export const GREEN_APPEARANCES: AppearancesById = {
@@ -101,7 +103,7 @@ export const GREEN_APPEARANCES: AppearancesById = {
     '#E9EDBC',
     0.5,
   ),
-  kale: defineLeaf({ color: '#2F7A3E', length: 116, width: 88, edge: 'curly' }, '#38842A', 8),
+  kale: defineLeaf({ color: '#35843A', length: 116, width: 88, edge: 'curly' }, '#38842A', 8),
   radicchio: defineLeaf(
     { color: '#962048', veinColor: '#F8E6EA', length: 112, width: 92, edge: 'wavy', ribWidth: 8 },
     '#8C2C4C',

@@ -1,6 +1,6 @@
 import { lightenColor } from '../graphics/color';
 import { createDriedFruit, createSphere } from '../shapes/berries';
-import { createCrumb, createFlake, createRing, createShred } from '../shapes/cuts';
+import { createCrumb, createCube } from '../shapes/cuts';
 import {
   ALMOND,
   CASHEW,
@@ -10,6 +10,8 @@ import {
   createSeed,
   OAT_FLAKE,
 } from '../shapes/nuts';
+import { createRoundSlice } from '../shapes/slices';
+import { createFlake, createRing, createShred } from '../shapes/strands';
 import {
   defineLiquid,
   defineNut,
@@ -18,6 +20,11 @@ import {
   type Appearance,
   type AppearancesById,
 } from './appearance';
+
+const DRIED_FIG_SLICE = {
+  ...createRoundSlice({ flesh: '#D9A45A', skin: '#8A5630' }, 21, 'driedFig'),
+  isShingled: false,
+};
 
 function defineSeed(
   pureeColor: string,
@@ -30,9 +37,9 @@ function defineSeed(
 
 function defineDriedFruit(color: string, pureeColor: string, radius: number): Appearance {
   const whole = createDriedFruit(color, radius);
-  const chopped = createDriedFruit(color, 10, 1.2);
+  const chopped = createCube({ flesh: color, skin: color }, 19);
   return {
-    ...defineUncut('piece', pureeColor, 1.8, whole, whole),
+    ...defineUncut('piece', pureeColor, 1.8, whole),
     cutShapes: { diced: chopped, minced: chopped, sliced: chopped },
   };
 }
@@ -64,25 +71,31 @@ export const PANTRY_APPEARANCES: AppearancesById = {
   pecan: defineNut({ flesh: '#DDBA84', skin: '#8E4A24' }, createLobedNut('#9C5428', 16)),
   'pine-nut': defineSeed('#F2E4BC', ['#F5E4B4', '#EED8A0'], 22, 10),
   pistachio: defineNut(
-    { flesh: '#ABC454', skin: '#86704E' },
-    createRoundNut('#A2BE4C', '#8E5260', 10, 1.6),
+    { flesh: '#B4D052', skin: '#8C8A44' },
+    createRoundNut('#AECC4E', '#A88A66', 11, 1.6),
   ),
-  walnut: defineNut({ flesh: '#E3C898', skin: '#A26C38' }, createLobedNut('#C08A4A', 21)),
-  'chia-seed': defineSeed('#B4AC9C', ['#38322E', '#5A5048', '#8E8478'], 6, 4.4),
+  walnut: defineNut({ flesh: '#E3C898', skin: '#A26C38' }, createLobedNut('#CE9650', 22)),
+  'chia-seed': {
+    ...defineSeed('#D6D0C4', ['#38322E', '#5A5048', '#8E8478'], 6, 4.4),
+    tintStrength: 0.6,
+  },
   flaxseed: defineSeed('#B8925C', ['#96602C', '#B8844A'], 8, 5),
   'hemp-seed': defineSeed('#ECE8CE', ['#F6F0D4', '#EDE4BC', '#F6F0D4', '#8C9A54'], 9, 7),
   'poppy-seed': defineSeed('#8A8A94', ['#343848', '#4A4E62'], 4.6, 4.2),
-  'pumpkin-seed': defineSeed('#B0B878', ['#66803A', '#7A9444', '#587034'], 26, 14),
+  'pumpkin-seed': defineSeed('#BCC084', ['#6E8C3A', '#84A046', '#5E7A34'], 26, 14),
   'sesame-seed': defineSeed('#EBDDB8', ['#FAF0D2', '#EEDBAA'], 10, 5.6),
-  'sunflower-seed': defineSeed('#DED4B6', ['#DDCEA8', '#CDBB92', '#E8DCBC'], 21, 10),
+  'sunflower-seed': defineSeed('#EBE3CA', ['#DDCEA8', '#CDBB92', '#E8DCBC'], 21, 10),
   'sunflower-seed-butter': defineLiquid('#C9A873', 2),
   tahini: defineLiquid('#EAD8AC', 2),
 
-  buckwheat: defineSeed('#DCCBA8', ['#D2B684', '#BE9C68', '#D8CC9C'], 12, 11),
-  oat: defineUncut('sprinkle', '#E9DBB8', 1.4, OAT_FLAKE),
-  date: defineDriedFruit('#6A3418', '#96602F', 21),
+  buckwheat: defineSeed('#E8D8B2', ['#E6CC98', '#D4B078', '#EBDFB2'], 15, 14),
+  oat: defineUncut('sprinkle', '#F0E4C6', 1.4, OAT_FLAKE),
+  date: { ...defineDriedFruit('#733616', '#A66C38', 21), tintStrength: 1.1 },
   'dried-apricot': defineDriedFruit('#EE8C24', '#E8962E', 20),
-  'dried-fig': defineDriedFruit('#96663A', '#8E6238', 21),
+  'dried-fig': {
+    ...defineDriedFruit('#96663A', '#8E6238', 21),
+    cutShapes: { sliced: DRIED_FIG_SLICE, diced: DRIED_FIG_SLICE },
+  },
   'goji-berry': defineUncut('sprinkle', '#E45A28', 3, createDriedFruit('#DC4420', 6.5, 2)),
   prune: defineDriedFruit('#3A1E26', '#54302A', 18),
   raisin: defineDriedFruit('#52282A', '#764632', 9),
@@ -90,7 +103,7 @@ export const PANTRY_APPEARANCES: AppearancesById = {
   'shredded-coconut': defineUncut('sprinkle', '#FBF7EC', 1.6, createFlake('#FDFAF0', 28, 7)),
   'coconut-milk': defineLiquid('#FDFAF2', 1.3),
   'coconut-water': defineLiquid('#F4F2E0', 0.12),
-  'cacao-powder': defineSpice('#4E2A1A', 26),
+  'cacao-powder': defineSpice('#4A2616', 40),
   'nori-sheet': defineUncut(
     'sprinkle',
     '#26341F',
@@ -126,7 +139,7 @@ export const PANTRY_APPEARANCES: AppearancesById = {
   cardamom: defineSpice('#8E8662', 4),
   cayenne: defineSpice('#CC3C16', 16),
   'chilli-powder': defineSpice('#A82E16', 18),
-  cinnamon: defineSpice('#9C5A2A', 12, CINNAMON_STICK),
+  cinnamon: defineSpice('#9C5A2A', 7, CINNAMON_STICK),
   'ground-coriander': defineSpice('#A88A4E', 4),
   cumin: defineSpice('#8E6A34', 7),
   'curry-powder': defineSpice('#DC9E1A', 36),

@@ -1,25 +1,18 @@
-import { lightenColor } from '../graphics/color';
+import { blendColors, darkenColor, lightenColor } from '../graphics/color';
 import { createKernel } from '../shapes/berries';
-import {
-  createArc,
-  createBaton,
-  createCrescent,
-  createCrumb,
-  createCube,
-  createRing,
-  createShred,
-} from '../shapes/cuts';
+import { createBaton, createCrescent, createCrumb, createCube } from '../shapes/cuts';
 import { createFloret } from '../shapes/herbs';
 import type { ProduceColors } from '../shapes/shading';
-import { createRoundSlice, MUSHROOM_SLICE } from '../shapes/slices';
+import { createTriangle, MUSHROOM_SLICE } from '../shapes/shapedSlices';
+import { createRoundSlice } from '../shapes/slices';
+import { createArc, createRing, createShred } from '../shapes/strands';
+import { createBellPepper, createChilli, createRoundFruit } from '../shapes/wholeFruit';
 import {
   BEETROOT,
-  CARROT,
   CELERY_STALK,
-  createBellPepper,
-  createChilli,
   createCucumber,
-  createRoundFruit,
+  createTaproot,
+  FENNEL_BULB,
   GARLIC_BULB,
   GINGER_ROOT,
 } from '../shapes/wholeProduce';
@@ -37,14 +30,15 @@ const TOMATO = { flesh: '#F04A30', skin: '#D6261C' };
 const ZUCCHINI = { flesh: '#EEF0BC', skin: '#3D7A30' };
 
 function defineBellPepper(color: string): Appearance {
-  const colors = { flesh: lightenColor(color, 0.22), skin: color };
-  const strip = createArc(colors, 58, 13, 85);
+  const colors = { flesh: lightenColor(color, 0.1), skin: color };
+  const strip = createArc(colors, 74, 14, 66);
   return defineProduce(colors, {
     pureeColor: color,
     tintStrength: 1.4,
     sliced: strip,
     shredded: strip,
-    diced: createCube(colors, 24),
+    diced: createCube(colors, 26),
+    wedge: createCrescent(colors, 124),
     prop: createBellPepper(color),
   });
 }
@@ -73,7 +67,15 @@ function defineOnion(colors: ProduceColors, radius: number): Appearance {
 function definePaleRoot(flesh: string, skin: string): Appearance {
   return defineProduce(
     { flesh, skin },
-    { defaultCut: 'shredded', tintStrength: 0.8, minced: createCrumb({ flesh, skin }) },
+    {
+      defaultCut: 'shredded',
+      tintStrength: 0.8,
+      minced: createCrumb({ flesh, skin }),
+      wedge: createTriangle(
+        { flesh: blendColors(flesh, skin, 0.5), skin: darkenColor(skin, 0.3) },
+        96,
+      ),
+    },
   );
 }
 
@@ -105,16 +107,17 @@ export const VEGETABLE_APPEARANCES: AppearancesById = {
   'brussels-sprout': defineProduce(BRUSSELS_SPROUT, {
     pureeColor: '#A6C66A',
     sliced: createArc(BRUSSELS_SPROUT, 22, 10, 200),
-    shredded: createArc(BRUSSELS_SPROUT, 26, 8, 180),
+    shredded: createShred(BRUSSELS_SPROUT, 64, 20, 0.42),
     prop: createRoundSlice(BRUSSELS_SPROUT, 32, 'onion'),
   }),
   carrot: defineProduce(CARROT_COLORS, {
     pureeColor: '#F9801A',
     tintStrength: 2.2,
     defaultCut: 'shredded',
-    sliced: createRoundSlice(CARROT_COLORS, 25, 'rings'),
-    diced: createCube(CARROT_COLORS, 22),
-    prop: CARROT,
+    sliced: createRoundSlice(CARROT_COLORS, 30, 'rings'),
+    diced: createCube(CARROT_COLORS, 24),
+    minced: createCrumb(CARROT_COLORS),
+    prop: createTaproot('#F58220'),
   }),
   cauliflower: defineBrassica('#F8F1DA', '#E6E2BA', '#F3EDD6'),
   celeriac: definePaleRoot('#F4EBCD', '#E0D0A4'),
@@ -138,6 +141,7 @@ export const VEGETABLE_APPEARANCES: AppearancesById = {
     tintStrength: 0.6,
     sliced: createArc(FENNEL, 38, 10),
     shredded: createArc(FENNEL, 38, 8),
+    prop: FENNEL_BULB,
   }),
   'garlic-clove': defineUncut(
     'sprinkle',
@@ -166,7 +170,7 @@ export const VEGETABLE_APPEARANCES: AppearancesById = {
       prop: MUSHROOM_SLICE,
     },
   ),
-  parsnip: definePaleRoot('#F7EDCA', '#E6D29E'),
+  parsnip: { ...definePaleRoot('#F7EDCA', '#E6D29E'), prop: createTaproot('#F0E0B0') },
   radish: defineProduce(RADISH, {
     pureeColor: '#F2C4CC',
     sliced: createRoundSlice(RADISH, 26),
@@ -193,7 +197,7 @@ export const VEGETABLE_APPEARANCES: AppearancesById = {
     'piece',
     '#EA482A',
     1.6,
-    { ...createRoundSlice(TOMATO, 25, 'tomato'), isShingled: false },
+    { ...createRoundSlice(TOMATO, 27, 'tomato'), isShingled: false },
     createRoundFruit('#E5301F', 27, 'calyx'),
   ),
   zucchini: defineProduce(ZUCCHINI, {

@@ -2,7 +2,7 @@ import { arrangeHeap, createCircularArea } from '../arrangements/patterns';
 import { drawComposedBowl } from '../forms/composedBowl';
 import { drawJuiceGlass } from '../forms/juiceGlass';
 import { drawSmoothieBowl } from '../forms/smoothieBowl';
-import { createPiece, drawPieces } from '../graphics/pieces';
+import { createPiece, drawPieces, getShapeExtent } from '../graphics/pieces';
 import { createRandom, type Random } from '../graphics/random';
 import { applyTransform, createDocument } from '../graphics/svg';
 import { LEARN_SIZE } from '../imageFiles';
@@ -20,7 +20,7 @@ const WATER_COLOR = '#BFE6EA';
 function drawEssentialHeader(random: Random): string {
   const bowl = createSampleDish(
     ['spinach', 'butter-lettuce'],
-    ['avocado', 'red-cabbage', 'carrot', 'cucumber', 'cherry-tomato', 'mango', 'sesame-seed'],
+    ['avocado', 'red-cabbage', 'carrot', 'cucumber', 'cherry-tomato', 'mango'],
   );
   return (
     drawSurface(random, '#F5C469', 'windowLight') +
@@ -35,7 +35,7 @@ function drawEssentialHeader(random: Random): string {
       ],
       random,
     ) +
-    drawPieces([createPiece(PENCIL, { x: 372, y: 110, angle: -28 })], random)
+    drawPieces([createPiece(PENCIL, { x: 380, y: 96, angle: -28 })], random)
   );
 }
 
@@ -59,13 +59,13 @@ function drawLivingHeader(random: Random): string {
 }
 
 function drawDetoxHeader(random: Random): string {
-  const water = createSampleDish(['water'], ['cucumber', 'lemon', 'mint'], {
+  const water = createSampleDish(['water'], ['cucumber', 'mint'], {
     pureeColor: WATER_COLOR,
-    variantIndex: 1,
+    layoutIndex: 1,
   });
   const juice = createSampleDish(['kale', 'green-apple', 'cucumber'], ['kiwi'], {
     accentColor: '#E4574C',
-    variantIndex: 3,
+    layoutIndex: 3,
   });
   const props = [
     createPropPiece('lemon', { x: -350, y: -90, scale: 1.2 }),
@@ -98,15 +98,23 @@ function drawNutrientsHeader(random: Random): string {
     ids.map((id, rowIndex) => {
       const position = {
         x: (columnIndex - 2.5) * 144,
-        y: (rowIndex - 1) * 142 + (columnIndex % 2 ? 14 : -14),
+        y: (rowIndex - 1) * 134 + (columnIndex % 2 ? 6 : -6),
       };
       if (RAMEKIN_IDS.includes(id))
         return applyTransform(
-          drawRamekin(random, createFood(id, 1).shape, GLAZES.cream, 66),
+          drawRamekin(random, createFood(id, 1).shape, GLAZES.cream, 62),
           position,
         );
       const piece = createPropPiece(id, { ...position, angle: random.getJitter(40) });
-      return drawPieces([{ ...piece, scale: Math.min(1.6, 58 / piece.shape.radius) }], random);
+      return drawPieces(
+        [
+          {
+            ...piece,
+            scale: Math.min(1.6, 56 / piece.shape.radius, 66 / getShapeExtent(piece.shape)),
+          },
+        ],
+        random,
+      );
     }),
   );
   return drawSurface(random, '#6A5AAE', 'windowLight') + items.join('');

@@ -27,7 +27,7 @@ export function createSampleDish(
     pureeColor: getPureeColor(bases),
     glaze: GLAZES.cream,
     accentColor: '#8A4DE8',
-    variantIndex: 0,
+    layoutIndex: 0,
     ...overrides,
   };
 }

@@ -28,7 +28,7 @@ export const GLASS_MOUTH: Point = { x: 0, y: -62 };
 const BASE_CENTER: Point = { x: 0, y: 172 };
 
 function getBaseRadius(style: GlassStyle): number {
-  return style === 'jar' ? 158 : 136;
+  return { smooth: 112, ribbed: 146, faceted: 130, jar: 158 }[style];
 }
 
 function createWallOutline(mouthRadius: number, baseRadius: number): string {
@@ -173,5 +173,15 @@ export function drawFoam(random: Random, liquidColor: string, bubbleCount: numbe
       ),
       createEllipsePath(GLASS_FILL_RADIUS),
     ) + bubbles
+  );
+}
+
+/** The handle of a jar mug, on the left for a `side` of -1; draw it before the body. */
+export function drawGlassHandle(side: number): string {
+  const loop = `M${side * 170} 50C${side * 290} 50 ${side * 280} 180 ${side * 150} 200`;
+  return (
+    strokePath(loop, WHITE, 30, 0.45) +
+    strokePath(loop, SHADOW_COLOR, 20, 0.08) +
+    strokePath(loop, WHITE, 5, 0.7)
   );
 }

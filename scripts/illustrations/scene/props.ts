@@ -9,13 +9,16 @@ import {
 } from '../graphics/pieces';
 import type { Random } from '../graphics/random';
 import { applyTransform } from '../graphics/svg';
-import type { Food } from '../ingredients/food';
+import { filterByRole, type Food } from '../ingredients/food';
 import { drawBowl, type Glaze } from './vessels';
 
 /** A position beside the dish, and the radius that is free around it. */
 export interface PropSlot extends Transform {
   radius: number;
 }
+
+const MIN_RAMEKIN_GRAMS = 18;
+const MAX_RAMEKIN_PIECE_RADIUS = 20;
 
 function arrangeProp(random: Random, shape: Shape, slot: PropSlot): Piece[] {
   const angle = (slot.angle ?? 0) + random.getJitter(12);
@@ -25,7 +28,11 @@ function arrangeProp(random: Random, shape: Shape, slot: PropSlot): Piece[] {
       scale: 1.1,
     });
   }
-  const scale = Math.min(1.3, slot.radius / shape.radius);
+  const scale = Math.min(
+    1.3,
+    slot.radius / shape.radius,
+    (slot.radius * 2.1) / getShapeExtent(shape),
+  );
   if (getShapeExtent(shape) > 95 || shape.radius > slot.radius * 0.62)
     return [createPiece(shape, { ...slot, angle, scale })];
   return [-1, 1].map((side) =>
@@ -39,20 +46,24 @@ function arrangeProp(random: Random, shape: Shape, slot: PropSlot): Piece[] {
 
 export function drawRamekin(random: Random, shape: Shape, glaze: Glaze, radius: number): string {
   const contents = arrangeHeap(random, [shape], createCircularArea(radius * 0.76), {
-    coverage: 2.2,
+    coverage: shape.radius < 12 ? 2.2 : 1.5,
+    scale: Math.min(1, 34 / getShapeExtent(shape)),
   });
   return drawBowl(random, { ...glaze, decoration: 'plain' }, radius) + drawPieces(contents, random);
 }
 
-/** Whole ingredients beside the dish, one to a slot; seeds come in a ramekin. */
+/** Whole ingredients beside the dish, one to a slot; one without a prop shape comes in a ramekin. */
 export function drawProps(
   random: Random,
   foods: readonly Food[],
   slots: readonly PropSlot[],
   glaze: Glaze,
 ): string {
-  const seeds = foods.find((food) => food.role === 'sprinkle' && !food.prop && food.grams >= 15);
-  const candidates = foods.filter((food) => food.prop ?? food === seeds);
+  const ramekinFood = filterByRole(foods, 'sprinkle', 'piece').find(
+    ({ prop, grams, defaultShape }) =>
+      !prop && grams >= MIN_RAMEKIN_GRAMS && defaultShape.radius < MAX_RAMEKIN_PIECE_RADIUS,
+  );
+  const candidates = foods.filter((food) => food.prop ?? food === ramekinFood);
   return slots
     .map((slot, index) => {
       const food =
@@ -60,10 +71,13 @@ export function drawProps(
         candidates.find(({ prop }) => prop && prop.radius < 56 && getShapeExtent(prop) < 95);
       if (!food) return '';
       if (food.prop) return drawPieces(arrangeProp(random, food.prop, slot), random);
-      return applyTransform(drawRamekin(random, food.shape, glaze, Math.min(slot.radius, 68)), {
-        x: slot.x,
-        y: slot.y,
-      });
+      return applyTransform(
+        drawRamekin(random, food.defaultShape, glaze, Math.min(slot.radius, 68)),
+        {
+          x: slot.x,
+          y: slot.y,
+        },
+      );
     })
     .join('');
 }

@@ -1,6 +1,5 @@
 import { darkenColor, lightenColor, WHITE } from '../graphics/color';
 import {
-  createArcPath,
   createBlobPath,
   createEllipsePath,
   createTaperedPath,
@@ -19,8 +18,8 @@ import {
   drawRepeated,
   fillCircle,
   fillPath,
-  strokePath,
 } from '../graphics/svg';
+import { drawDough } from '../shapes/dough';
 import { drawSpeckles } from '../shapes/shading';
 
 export type Consistency = 'thin' | 'smooth' | 'thick';
@@ -56,9 +55,9 @@ export function drawPuree(
   consistency: Consistency,
 ): string {
   const { ridgeOpacity, roughness } = CONSISTENCIES[consistency];
-  const center = getRandomPoint(random, radius * 0.1);
+  const center = getRandomPoint(random, radius * 0.24);
   const startAngle = random.getNumber(0, 360);
-  const ridges = drawRepeated(Math.max(2, radius / 42), (index) => {
+  const ridges = drawRepeated(Math.max(2, radius / 38), (index) => {
     const spine = createSpiralPoints(
       6 + index * 38,
       62 + index * 38,
@@ -103,16 +102,16 @@ export function createDrizzle(color: string, radius: number, pattern: DrizzlePat
         (index * 360) / count + random.getJitter(12),
       );
       return fillPath(
-        createBlobPath(random, random.getNumber(3, 9), {
+        createBlobPath(random, random.getNumber(4, 13), {
           center,
-          irregularity: 0.15,
+          irregularity: 0.22,
           pointCount: 7,
         }),
         color,
       );
     });
   const painters: Record<DrizzlePattern, Shape['draw']> = {
-    drops: (random) => drawDrops(random, 16),
+    drops: (random) => drawDrops(random, 13),
     spiral: (random) =>
       drawRepeated(3, (index) =>
         fillPath(
@@ -128,55 +127,39 @@ export function createDrizzle(color: string, radius: number, pattern: DrizzlePat
           color,
         ),
       ) + drawDrops(random, 5),
-    zigzag: (random) =>
-      drawRepeated(6, (index) => {
-        const x = (index - 2.5) * radius * 0.3;
-        const reach = Math.sqrt(radius ** 2 - x ** 2) * (index % 2 ? 1 : -1) * 0.9;
-        const line = mapRange(7, (step) => ({
-          x: x + (step - 3) * radius * 0.055 + random.getJitter(3.5),
-          y: (reach * (step - 3)) / 3,
-        }));
-        return fillPath(createTaperedPath(line, 4 + radius * random.getNumber(0.02, 0.04)), color);
-      }),
+    zigzag: (random) => {
+      const line = mapRange(72, (step) => {
+        const x = (step / 71 - 0.5) * radius * 1.6;
+        return {
+          x: x + random.getJitter(1),
+          y: Math.sin(step * 0.36) * Math.sqrt(radius ** 2 - x ** 2) * 0.86,
+        };
+      });
+      return fillPath(createTaperedPath(line, 4 + radius * 0.035), color);
+    },
   };
   return { radius, material: 'sauce', draw: painters[pattern] };
 }
 
 /** A spoonful of thick sauce, pâté or filling. */
 export function createDollop(color: string, radius: number, aspectRatio = 1): Shape {
+  const extent = radius * Math.max(1, aspectRatio);
+  const gradient = createRadialGradient([
+    [0, lightenColor(color, 0.16)],
+    [0.7, color],
+    [1, darkenColor(color, 0.06)],
+  ]);
   return {
     radius,
-    extent: radius * Math.max(1, aspectRatio),
+    extent,
     material: 'dough',
-    draw: (random) => {
-      const gradient = createRadialGradient([
-        [0, lightenColor(color, 0.16)],
-        [0.7, color],
-        [1, darkenColor(color, 0.1)],
-      ]);
-      const swirls = drawRepeated(2, (index) => {
-        const swirlRadius = radius * (0.28 + index * 0.3);
-        return (
-          strokePath(
-            createArcPath(swirlRadius, index * 150, index * 150 + 220),
-            darkenColor(color, 0.25),
-            radius * 0.08,
-            0.3,
-          ) +
-          strokePath(
-            createArcPath(swirlRadius + radius * 0.09, index * 150, index * 150 + 220),
-            lightenColor(color, 0.4),
-            radius * 0.08,
-            0.4,
-          )
-        );
-      });
-      return (
-        fillPath(
-          createBlobPath(random, radius, { irregularity: 0.08, pointCount: 14, aspectRatio }),
-          gradient,
-        ) + swirls
-      );
-    },
+    draw: (random) =>
+      drawDough(
+        random,
+        { color, fleckColors: [color] },
+        createBlobPath(random, radius, { irregularity: 0.08, pointCount: 14, aspectRatio }),
+        extent,
+        gradient,
+      ),
   };
 }

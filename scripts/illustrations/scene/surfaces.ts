@@ -17,7 +17,7 @@ import {
   strokePath,
 } from '../graphics/svg';
 
-const SURFACE_OUTLINE = createRectanglePath(920, 660);
+const SURFACE_OUTLINE = createRectanglePath(960, 700);
 
 function drawStripes(
   spacing: number,
@@ -101,8 +101,21 @@ const SURFACE_PATTERNS = {
       ),
       { ...ORIGIN, angle: random.pickItem([-28, 24, 152, -155]) },
     ),
-  windowLight: (random) =>
-    applyBlur(drawStripes(250, 170, '#FFF6E0', 0.24, -50 + random.getJitter(10)), 9),
+  windowLight: (random) => {
+    const beam = createLinearGradient(
+      [
+        [0, '#FFF6E0', 0],
+        [0.14, '#FFF6E0', 0.24],
+        [0.86, '#FFF6E0', 0.24],
+        [1, '#FFF6E0', 0],
+      ],
+      0,
+    );
+    const beams = drawRepeated(5, (index) =>
+      fillPath(createRectanglePath(195, 1300, 0, { x: (index - 2) * 250, y: 0 }), beam),
+    );
+    return applyTransform(beams, { ...ORIGIN, angle: -50 + random.getJitter(10) });
+  },
 } satisfies Record<string, (random: Random, color: string) => string>;
 
 export type SurfacePattern = keyof typeof SURFACE_PATTERNS;

@@ -5,10 +5,12 @@ import {
   createRectanglePath,
   createSmoothPath,
   createTaperedPath,
+  getPolarPoint,
   mapRange,
+  type Point,
 } from '../graphics/geometry';
 import { applyBlur, drawCastShadow } from '../graphics/lighting';
-import type { Shape } from '../graphics/pieces';
+import { createPiece, type Piece, type Shape } from '../graphics/pieces';
 import type { Random } from '../graphics/random';
 import {
   applyClip,
@@ -78,7 +80,7 @@ export function createUtensil(utensil: Utensil, color: string): Shape {
   };
 }
 
-export function createStraw(color: string): Shape {
+function createStraw(color: string): Shape {
   const outline = createRectanglePath(22, 250, 3);
   const stripes = drawRepeated(8, (index) =>
     strokePath(`M-14 ${index * 34 - 114}l28-18`, color, 14),
@@ -93,6 +95,12 @@ export function createStraw(color: string): Shape {
       fillPath(createEllipsePath(11, 8, { x: 0, y: -125 }), '#FFFBF2') +
       fillPath(createEllipsePath(8, 5.4, { x: 0, y: -125 }), darkenColor(color, 0.5)),
   };
+}
+
+/** A straw that leans on the rim of a glass, to the left for a `side` of -1. */
+export function createStrawPiece(color: string, side: number): Piece {
+  const angle = side * 50;
+  return createPiece(createStraw(color), { ...getPolarPoint(222, angle - 90), angle, scale: 0.9 });
 }
 
 export const SKEWER: Shape = {
@@ -125,7 +133,7 @@ export const ICE_CUBE: Shape = {
 
 /** A loosely folded cloth, centred on the origin. */
 export function drawNapkin(random: Random, color: string, stripeColor: string): string {
-  const createEdge = (side: number) =>
+  const createEdge = (side: number): Point[] =>
     mapRange(9, (index) => ({
       x: side * 140 + random.getJitter(7),
       y: side * (Math.min(Math.max(index - 1, 0), 6) - 3) * 82,

@@ -8,12 +8,13 @@ import {
   mapRange,
   ORIGIN,
 } from '../graphics/geometry';
-import { applyBlur, drawCastShadow } from '../graphics/lighting';
+import { applyBlur, applyMaterial, drawCastShadow } from '../graphics/lighting';
 import type { Random } from '../graphics/random';
 import {
   applyClip,
   applyTransform,
   createLinearGradient,
+  drawMirrored,
   drawRadially,
   drawRepeated,
   fillCircle,
@@ -29,7 +30,7 @@ export interface Glaze {
   decoration: 'plain' | 'organic' | 'fluted' | 'dashes' | 'dots' | 'bands';
 }
 
-export const VESSEL_RADIUS = 274;
+const VESSEL_RADIUS = 274;
 /** The radius of the food in a full bowl. */
 export const BOWL_FILL_RADIUS = 232;
 
@@ -175,4 +176,10 @@ export function drawWallShadow(radius: number, opacity = 0.3): string {
     opacity,
   );
   return applyClip(applyBlur(shadow, 3 + radius / 34), createEllipsePath(radius));
+}
+
+/** Two lug handles; draw them before the bowl. */
+export function drawHandles({ trimColor }: Glaze, angle: number): string {
+  const handles = drawMirrored(strokePath('M250-58C332-62 332 62 250 58', trimColor, 24));
+  return applyMaterial(applyTransform(handles, { ...ORIGIN, angle }), 'whole');
 }

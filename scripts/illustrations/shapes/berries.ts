@@ -19,7 +19,7 @@ import {
   fillPath,
   strokePath,
 } from '../graphics/svg';
-import { createSphereGradient, drawHighlight } from './shading';
+import { createSphereGradient, drawHighlight, drawSpeckles } from './shading';
 
 /** A smooth, glossy fruit: a grape, cherry, pea or olive. */
 export function createSphere(color: string, radius: number, aspectRatio = 1): Shape {
@@ -99,7 +99,7 @@ export function createKernel(color: string): Shape {
     draw: (random) =>
       fillPath(
         'M-3-10Q0-12 3-10L8 3Q9 11 0 11Q-9 11-8 3Z',
-        createSphereGradient(shadeColor(color, random.getJitter(0.1))),
+        shadeColor(color, random.getJitter(0.1)),
       ) + fillPath(createEllipsePath(2, 3.4, { x: -1.5, y: 0 }), lightenColor(color, 0.7), 0.8),
   };
 }
@@ -111,14 +111,16 @@ export function createDriedFruit(color: string, radius: number, aspectRatio = 1.
     material: 'chunk',
     draw: (random) => {
       const outline = createBlobPath(random, radius, { aspectRatio, irregularity: 0.14 });
-      const wrinkles = drawRepeated(5, (index) => {
-        const x = (index - 2) * radius * 0.36;
+      const wrinkleCount = Math.round(3 + radius / 6);
+      const wrinkles = drawRepeated(wrinkleCount, (index) => {
+        const x = (((index + 0.5) / wrinkleCount) * 2 - 1 + random.getJitter(0.1)) * radius * 0.9;
         const length = radius * aspectRatio * random.getNumber(0.5, 0.9);
         const line = `M${x} ${-length}q${random.getJitter(radius * 0.5)} ${length / 2} 0 ${length}t0 ${length}`;
-        return strokePath(line, shadeColor(color, index % 2 ? 0.25 : -0.35), radius * 0.12, 0.7);
+        return strokePath(line, shadeColor(color, index % 2 ? 0.3 : -0.25), 1 + radius * 0.04, 0.5);
       });
       return (
-        fillPath(outline, shadeColor(color, random.getJitter(0.08))) + applyClip(wrinkles, outline)
+        fillPath(outline, createSphereGradient(shadeColor(color, random.getJitter(0.08)))) +
+        applyClip(wrinkles, outline)
       );
     },
   };
@@ -143,4 +145,12 @@ export const WHOLE_STRAWBERRY: Shape = {
       applyTransform(calyx, { x: 0, y: -30 })
     );
   },
+};
+
+export const PASSION_FRUIT_PULP: Shape = {
+  radius: 22,
+  material: 'sauce',
+  draw: (random) =>
+    fillPath(createBlobPath(random, 24, { irregularity: 0.28, pointCount: 9 }), '#F7A60E') +
+    drawSpeckles(random, { count: 7, areaRadius: 15, size: 3.2, colors: ['#2E2110'] }),
 };

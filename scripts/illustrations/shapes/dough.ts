@@ -1,4 +1,5 @@
 import { darkenColor, lightenColor } from '../graphics/color';
+import { createScallopedPath } from '../graphics/geometry';
 import type { Random } from '../graphics/random';
 import { applyClip, fillPath, type Paint } from '../graphics/svg';
 import { drawSpeckles } from './shading';
@@ -30,5 +31,16 @@ export function drawDough(
       }),
       outline,
     )
+  );
+}
+
+/** A fluted tart shell, darker than its dough because it is pressed. */
+export function drawCrust(random: Random, dough: Dough, radius: number): string {
+  return drawDough(
+    random,
+    dough,
+    createScallopedPath(radius, Math.round(8 + radius / 14), 9),
+    radius,
+    darkenColor(dough.color, 0.14),
   );
 }

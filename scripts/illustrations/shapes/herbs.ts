@@ -116,7 +116,7 @@ export function createWoodySprig(color: string, leafLength: number, leafWidth: n
   };
 }
 
-/** A cress or watercress stem with round leaves. */
+/** A seedling with round leaves. */
 export function createSprout(color: string, leafRadius: number): Shape {
   return {
     radius: leafRadius * 1.9,
@@ -165,5 +165,29 @@ export function createFloret(color: string, stemColor: string): Shape {
           })
         );
       }),
+  };
+}
+
+export function createWatercress(color: string): Shape {
+  const leaf: LeafOptions = { color, length: 44, width: 40, edge: 'rounded' };
+  return {
+    radius: 36,
+    extent: 58,
+    material: 'strand',
+    draw: (random) =>
+      strokePath(
+        `M0 0Q${random.getJitter(16)} 30 ${random.getJitter(10)} 56`,
+        lightenColor(color, 0.5),
+        4,
+      ) +
+      [-100, 100, 0]
+        .map((angle) =>
+          applyTransform(applyTransform(drawLeaf(random, leaf), { x: 0, y: -24 }), {
+            ...ORIGIN,
+            angle,
+            scale: angle ? 0.85 : 1.1,
+          }),
+        )
+        .join(''),
   };
 }

@@ -33,8 +33,8 @@ const LEAF_EDGES = {
   pointed: { pointCount: 8, depth: 0, noise: 0.04, fullness: 0.9 },
   rounded: { pointCount: 8, depth: 0, noise: 0.07, fullness: 0.55 },
   serrated: { pointCount: 20, depth: 0.2, noise: 0.02, fullness: 0.75 },
-  wavy: { pointCount: 18, depth: 0.15, noise: 0.09, fullness: 0.45 },
-  curly: { pointCount: 26, depth: 0.3, noise: 0.17, fullness: 0.45 },
+  wavy: { pointCount: 13, depth: 0.16, noise: 0.07, fullness: 0.42 },
+  curly: { pointCount: 18, depth: 0.3, noise: 0.14, fullness: 0.4 },
   lobed: { pointCount: 10, depth: 0.95, noise: 0.12, fullness: 0.35 },
 };
 

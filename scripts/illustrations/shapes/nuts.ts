@@ -2,7 +2,12 @@ import { darkenColor, lightenColor, shadeColor } from '../graphics/color';
 import { createBlobPath, createEllipsePath, ORIGIN } from '../graphics/geometry';
 import type { Shape } from '../graphics/pieces';
 import { applyTransform, drawMirrored, drawRepeated, fillPath, strokePath } from '../graphics/svg';
-import { createCylinderGradient, createSphereGradient, drawSpeckles } from './shading';
+import {
+  createCylinderGradient,
+  createSphereGradient,
+  drawSpeckles,
+  type ProduceColors,
+} from './shading';
 
 function createTeardropPath(length: number, width: number): string {
   const tip = -length / 2;
@@ -133,3 +138,13 @@ export const CINNAMON_STICK: Shape = {
       ORIGIN,
     ),
 };
+
+export function createNutFlake({ flesh, skin }: ProduceColors): Shape {
+  const outline = createTeardropPath(40, 22);
+  return {
+    radius: 13.5,
+    extent: 20,
+    material: 'seed',
+    draw: () => fillPath(outline, flesh) + strokePath(outline, skin, 1.8),
+  };
+}

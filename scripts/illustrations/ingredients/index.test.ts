@@ -1,0 +1,9 @@
+import { ingredients } from '@/content/ingredients';
+
+import { APPEARANCES } from './index';
+
+describe('APPEARANCES', () => {
+  it('has an entry for exactly the ingredients in the catalogue', () => {
+    expect(Object.keys(APPEARANCES).sort()).toEqual(ingredients.map(({ id }) => id).sort());
+  });
+});
