@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { RemindersScreen } from '@/components/reminders/RemindersScreen';
+import { ReminderSettingsScreen } from '@/components/reminders/ReminderSettingsScreen';
 
 export default function RemindersRoute(): ReactElement {
-  return <RemindersScreen />;
+  return <ReminderSettingsScreen />;
 }

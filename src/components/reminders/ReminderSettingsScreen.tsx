@@ -15,7 +15,7 @@ import { ScrollContent } from '../layout/ScrollContent';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderGroup } from './ReminderGroup';
 
-export function RemindersScreen(): ReactElement {
+export function ReminderSettingsScreen(): ReactElement {
   const reminders = useReminders();
   const permission = useNotificationPermission();
   const hasOpenCleanse = useOpenCleanse() !== null;
