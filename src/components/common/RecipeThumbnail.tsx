@@ -35,7 +35,7 @@ export function RecipeThumbnail({ recipeId, size = 52 }: RecipeThumbnailProps): 
     <Image
       source={source}
       recyclingKey={recipeId}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       style={[styles.thumbnail, { width: size }]}
     />

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
   },

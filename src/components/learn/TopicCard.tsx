@@ -19,7 +19,12 @@ interface TopicCardProps {
 export function TopicCard({ topic, overline, title, description }: TopicCardProps): ReactElement {
   return (
     <Card isPadded={false}>
-      <Image source={LEARN_IMAGES[topic]} alt="" accessible={false} style={styles.image} />
+      <Image
+        source={LEARN_IMAGES[topic]}
+        accessibilityLabel=""
+        accessible={false}
+        style={styles.image}
+      />
       <View style={styles.text}>
         <AppText variant="overline" color={LEARN_TOPIC_ICONS[topic].color}>
           {overline}

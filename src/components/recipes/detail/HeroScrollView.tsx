@@ -79,7 +79,7 @@ export function HeroScrollView({
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <Image
           source={RECIPE_IMAGES[recipeId]?.detail}
-          alt=""
+          accessibilityLabel=""
           accessible={false}
           style={[styles.image, { height: imageHeight }]}
         />
