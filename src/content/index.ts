@@ -7,6 +7,7 @@ export { articles } from './articles';
 export { equipmentItems } from './equipment';
 export { ingredients } from './ingredients';
 export { recipes } from './recipes';
+export { retiredRecipes } from './recipes/retiredRecipes';
 
 export const dayGuidelines: DayGuideline[] = guidelineTexts.map((text, dayIndex) => {
   const meals = dayMenus[dayIndex] ?? [];

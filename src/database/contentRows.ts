@@ -10,6 +10,7 @@ import type { TableRow } from './insertRows';
 export interface Content {
   ingredients: readonly Ingredient[];
   recipes: readonly Recipe[];
+  retiredRecipes: readonly Recipe[];
   dayGuidelines: readonly DayGuideline[];
   articles: readonly Article[];
   equipmentItems: readonly EquipmentItem[];
@@ -25,7 +26,11 @@ export interface ContentRows {
   equipment_item: TableRow[];
 }
 
-function createRecipeRow(recipe: Recipe, ingredientsById: IngredientsById): TableRow {
+function createRecipeRow(
+  recipe: Recipe,
+  isRetired: boolean,
+  ingredientsById: IngredientsById,
+): TableRow {
   return {
     id: recipe.id,
     title: recipe.title,
@@ -40,7 +45,7 @@ function createRecipeRow(recipe: Recipe, ingredientsById: IngredientsById): Tabl
     steps_json: JSON.stringify(recipe.steps),
     advance_preparations_json: JSON.stringify(recipe.advancePreparations),
     nutrition_json: JSON.stringify(getRecipeNutrition(recipe, ingredientsById)),
-    is_retired: 0,
+    is_retired: Number(isRetired),
   };
 }
 
@@ -58,13 +63,16 @@ function createRecipeIngredientRows(recipe: Recipe): TableRow[] {
 
 export function createContentRows(content: Content): ContentRows {
   const ingredientsById = new Map(content.ingredients.map((item) => [item.id, item]));
+  const allRecipes = [...content.recipes, ...content.retiredRecipes];
   return {
     ingredient: content.ingredients.map((ingredient) => ({
       id: ingredient.id,
       definition_json: JSON.stringify(ingredient),
     })),
-    recipe: content.recipes.map((recipe) => createRecipeRow(recipe, ingredientsById)),
-    recipe_ingredient: content.recipes.flatMap(createRecipeIngredientRows),
+    recipe: allRecipes.map((recipe) =>
+      createRecipeRow(recipe, content.retiredRecipes.includes(recipe), ingredientsById),
+    ),
+    recipe_ingredient: allRecipes.flatMap(createRecipeIngredientRows),
     day_guideline: content.dayGuidelines.map(({ dayNumber, title, summary, body }) => ({
       day_number: dayNumber,
       title,

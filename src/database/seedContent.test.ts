@@ -1,3 +1,4 @@
+import { editSampleRow, restoreBackupText } from '@tests/support/backupFixtures';
 import { createMealEntry } from '@tests/support/entryFactories';
 import {
   createEmptyDriver,
@@ -9,6 +10,7 @@ import {
 import * as content from '@/content';
 import { parseLocalDate } from '@/domain/localDate';
 
+import type { Content } from './contentRows';
 import { createDatabase } from './database';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
@@ -20,16 +22,35 @@ import { seedContent } from './seedContent';
 const DATE = parseLocalDate('2027-03-01');
 const RETIRED_ID = 'rainbow-crunch-salad';
 
-async function createDatabaseWithRetiredRecipe() {
+const CONTENT_WITHOUT_RECIPE: Content = {
+  ...content,
+  recipes: content.recipes.filter(({ id }) => id !== RETIRED_ID),
+  dayGuidelines: [],
+};
+const CONTENT_WITH_RETIRED_RECIPE: Content = {
+  ...CONTENT_WITHOUT_RECIPE,
+  retiredRecipes: content.recipes.filter(({ id }) => id === RETIRED_ID),
+};
+
+/** Logs a meal of `RETIRED_ID` against the current content, then seeds `nextContent`. */
+async function createUpdatedDatabase(nextContent: Content) {
   const database = await createTestDatabase();
-  const recipes = content.recipes.filter(({ id }) => id !== RETIRED_ID);
   await database.runTransaction(async (transaction) => {
     await insertCleanse(transaction, { id: 'cleanse-1', startDate: DATE }, new Date(2027, 2, 1));
     await upsertMealEntries(transaction, [
       createMealEntry({ recipeId: RETIRED_ID, freeText: null }),
     ]);
-    await seedContent(transaction, { ...content, recipes, dayGuidelines: [] }, 'version-2');
+    await seedContent(transaction, nextContent, 'version-2');
   });
+  return database;
+}
+
+async function createFreshDatabase(initialContent: Content) {
+  const database = createDatabase(createEmptyDriver());
+  await migrateDatabase(database, MIGRATIONS);
+  await database.runTransaction((transaction) =>
+    seedContent(transaction, initialContent, 'version-2'),
+  );
   return database;
 }
 
@@ -63,22 +84,52 @@ test('writes nothing when the stored version is current', async () => {
   expect(driver.statements).not.toContain('BEGIN IMMEDIATE');
 });
 
-test('hides a retired recipe from the library', async () => {
-  expect(await selectRecipes(await createDatabaseWithRetiredRecipe())).toHaveLength(195);
+describe.each([
+  ['retires', CONTENT_WITH_RETIRED_RECIPE],
+  ['omits', CONTENT_WITHOUT_RECIPE],
+])('an update that %s a recipe', (_change, nextContent) => {
+  it('hides it from the library', async () => {
+    expect(await selectRecipes(await createUpdatedDatabase(nextContent))).toHaveLength(195);
+  });
+
+  it('keeps the title of its logged meal', async () => {
+    const database = await createUpdatedDatabase(nextContent);
+
+    const [meal] = await selectLoggedMeals(database, 'cleanse-1', DATE);
+
+    expect(meal?.recipe?.title).toBe('Rainbow crunch salad');
+  });
+
+  it('keeps its ingredients', async () => {
+    const currentRecipe = await selectRecipe(await createTestDatabase(), RETIRED_ID);
+
+    const retiredRecipe = await selectRecipe(await createUpdatedDatabase(nextContent), RETIRED_ID);
+
+    expect(retiredRecipe).toEqual(currentRecipe);
+  });
 });
 
-test('keeps the title of a meal whose recipe is retired', async () => {
-  const database = await createDatabaseWithRetiredRecipe();
+describe('a fresh install with a retired recipe', () => {
+  it('hides it from the library', async () => {
+    const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
 
-  const [meal] = await selectLoggedMeals(database, 'cleanse-1', DATE);
+    expect(await selectRecipes(database)).toHaveLength(195);
+  });
 
-  expect(meal?.recipe?.title).toBe('Rainbow crunch salad');
-});
+  it('stores its ingredients', async () => {
+    const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
 
-test('keeps the ingredients of a retired recipe', async () => {
-  const currentRecipe = await selectRecipe(await createTestDatabase(), RETIRED_ID);
+    expect((await selectRecipe(database, RETIRED_ID))?.ingredients).toHaveLength(13);
+  });
 
-  const retiredRecipe = await selectRecipe(await createDatabaseWithRetiredRecipe(), RETIRED_ID);
+  it('restores a backup with a meal that names it', async () => {
+    const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
+    const changes = { id: 'retired-meal', recipe_id: RETIRED_ID, free_text: null };
 
-  expect(retiredRecipe).toEqual(currentRecipe);
+    await restoreBackupText(database, editSampleRow('meal_entry', changes), new Date(2027, 2, 9));
+
+    expect(
+      await database.selectRows("SELECT recipe_id FROM meal_entry WHERE id = 'retired-meal'"),
+    ).toEqual([{ recipe_id: 'rainbow-crunch-salad' }]);
+  });
 });

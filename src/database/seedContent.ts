@@ -11,8 +11,8 @@ export async function selectContentVersion(reader: SqlReader): Promise<string | 
 }
 
 /**
- * Replaces the content tables. User rows refer to recipes, so a recipe that `content` omits is
- * marked as retired and keeps its ingredients.
+ * Replaces the content tables. User rows refer to recipes, so a stored recipe that `content` omits,
+ * as after an app downgrade, is marked as retired and keeps its ingredients.
  */
 export async function seedContent(
   transaction: Transaction,
@@ -23,8 +23,11 @@ export async function seedContent(
   await transaction.runStatement('UPDATE recipe SET is_retired = 1');
   await insertRows(transaction, 'ingredient', rows.ingredient, 'id');
   await insertRows(transaction, 'recipe', rows.recipe, 'id');
+  await transaction.runStatement(
+    'DELETE FROM recipe_ingredient WHERE recipe_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(rows.recipe.map(({ id }) => id))],
+  );
   await transaction.executeScript(`
-    DELETE FROM recipe_ingredient WHERE recipe_id IN (SELECT id FROM recipe WHERE NOT is_retired);
     DELETE FROM menu_meal;
     DELETE FROM day_guideline;
     DELETE FROM article;

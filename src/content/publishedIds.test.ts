@@ -1,0 +1,23 @@
+import publishedIds from '@tests/content/publishedIds.json';
+import { findDuplicates } from '@tests/content/recipeRules';
+
+import { ingredients, recipes, retiredRecipes } from '.';
+
+describe.each([
+  ['recipe', publishedIds.recipeIds, [...recipes, ...retiredRecipes]],
+  ['ingredient', publishedIds.ingredientIds, ingredients],
+])('%s ids', (_kind, listedIds, entries) => {
+  const contentIds = entries.map(({ id }) => id);
+
+  it('stay in the content once published, because backups refer to them', () => {
+    expect(listedIds.filter((id) => !contentIds.includes(id))).toEqual([]);
+  });
+
+  it('are listed in tests/content/publishedIds.json', () => {
+    expect(contentIds.filter((id) => !listedIds.includes(id))).toEqual([]);
+  });
+});
+
+it('has no recipe id that is both current and retired', () => {
+  expect(findDuplicates([...recipes, ...retiredRecipes].map(({ id }) => id))).toEqual([]);
+});
