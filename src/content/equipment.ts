@@ -19,14 +19,14 @@ export const equipmentItems: EquipmentItem[] = [
   {
     id: 'grater',
     name: 'Grater',
-    purpose: 'Turns carrots and beetroot tender. The fine side handles ginger and citrus zest.',
+    purpose: 'Turns carrots and beets tender. The fine side handles ginger and citrus zest.',
     category: 'Cutting',
     isEssential: true,
   },
   {
     id: 'peeler',
     name: 'Peeler',
-    purpose: 'Takes off tough skins and shaves courgettes and carrots into ribbons.',
+    purpose: 'Takes off tough skins and shaves zucchini and carrots into ribbons.',
     category: 'Cutting',
     isEssential: true,
   },

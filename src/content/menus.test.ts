@@ -4,6 +4,7 @@ import { CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
 import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/foodSafety';
 import { MEAL_SLOTS } from '@/domain/mealSlot';
 import { createIntegerSequence } from '@/domain/numbers';
+import { sumNutrients } from '@/domain/nutrition';
 import { getDayNotes } from '@/domain/plan/dayNotes';
 import {
   DAY_LIMITS,
@@ -64,6 +65,15 @@ describe('the daily menus', () => {
 
   it.each(Object.keys(DAY_LIMITS) as DayLimitId[])('keep %s on every day', (limitId) => {
     expect(findDays((recipes) => getDayDeviations(recipes)[limitId] > 0)).toEqual([]);
+  });
+
+  it('have the 45 to 70 g of fibre that the guideline of day 2 states', () => {
+    const dayNumbers = findDays((recipes) => {
+      const unstrained = recipes.filter(({ category }) => category !== 'juice');
+      const fiberG = Math.round(sumNutrients(unstrained.map(({ nutrition }) => nutrition)).fiberG);
+      return fiberG < 45 || fiberG > 70;
+    });
+    expect(dayNumbers).toEqual([]);
   });
 
   it('keep the daily food safety limits', () => {

@@ -31,7 +31,7 @@ If you are worried about your liver or kidneys, or think you have been exposed t
     id: 'take-a-break-from-alcohol',
     title: 'Take a break from alcohol',
     summary: 'Four weeks is a handy time to see how you feel without it.',
-    body: `The menus have no alcohol in them. Your liver deals with whatever you drink, and a green juice the next morning is no substitute for drinking less.
+    body: `The menus include no alcoholic drinks. Your liver deals with whatever you drink, and a green juice the next morning is no substitute for drinking less.
 
 ### Try this
 
@@ -77,7 +77,7 @@ If cutting down seems to give you headaches, go more slowly. There is nothing to
     id: 'build-up-fibre',
     title: 'Build up fibre gently',
     summary: 'Whole plants give you plenty, with no powder needed.',
-    body: `The Daily Value for [fibre](article:fibre) is 28 g, and every menu here reaches it. Fibre is a normal part of food. It does not scrub you out, and you do not need a special product to get it.
+    body: `The Daily Value for [fibre](article:fibre) is 28 g, and the menus here give about twice that. Fibre is a normal part of food. It does not scrub you out, and you do not need a special product to get it.
 
 ### Try this
 
@@ -109,11 +109,11 @@ If a day runs away from you, any meal is better than none, including a cooked on
     summary: 'Enjoy a glass with food, and never in place of it.',
     body: `Straining leaves much of the fibre behind, and a glass of juice has little protein or fat. That is why this plan has no juice-only days.
 
-More is not safer, either. Kidney damage has been reported after weeks or months of daily drinks high in oxalate, which spinach, chard and beetroot all contain.
+More is not safer, either. Kidney damage has been reported after weeks or months of daily drinks high in oxalate, which spinach, chard and beets all contain.
 
 ### Try this
 
-Keep to 30 g of those leaves and half a beetroot in a drink, and not on two days running. Drink juice at once, or chill it for up to 24 hours. Fresh juice is unpasteurised, so see [who should avoid it](article:food-safety).`,
+Keep to 30 g of those leaves and half a beet in a drink, and not on two days running. Drink juice at once, or chill it for up to 24 hours. Fresh juice is unpasteurised, so see [who should avoid it](article:food-safety).`,
     sourceIds: ['oxalateJuice', 'oxalateBlend', 'juice'],
   },
   {

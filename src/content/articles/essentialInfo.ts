@@ -9,6 +9,8 @@ export const essentialArticles = createArticles('essential', [
     summary: 'Four weeks of full, raw, plant-based meals, with no fasting.',
     body: `For 28 days you eat fruit, vegetables, nuts and seeds without cooking them: three meals and a snack, every day. There are no juice-only days and no slimming pills.
 
+A few cupboard ingredients, such as rolled oats, tamari and maple syrup, are usually heated when they are made. You do not cook anything yourself.
+
 ### The most demanding length
 
 Twenty-eight days is the most demanding cleanse length. Expect to shop a couple of times a week and to spend up to an hour a day making food. If raw meals are new to you, try a few days of them first. Shorter cleanses exist elsewhere; this app covers only the full four weeks.
@@ -148,7 +150,7 @@ Both can carry bacteria, even when made at home. Do not serve them to young chil
 
 ### Allergies
 
-Recipes list allergens from their ingredients, but cannot know what is in your packets. Always read the label.`,
+Recipes list allergens from their ingredients, but cannot know what is in your packets. Always read the label: tamari, miso and oats may contain wheat, and ordinary soy sauce does. Sulphites are not tracked.`,
     sourceIds: [
       'produceWashing',
       'produceChilling',
@@ -183,7 +185,7 @@ Start having one raw meal a day, so the extra fibre arrives gradually. If you pl
 
 ### Three days to go
 
-Sharpen a knife, try out your blender and clear a shelf in the fridge. Buy the things that keep: seeds, nuts, oil, iodised salt and a [vitamin B12](article:vitamin-b12) supplement.
+Sharpen a knife, try out your blender and clear a shelf in the fridge. Buy the things that keep: seeds, nuts, oil, iodised salt and a [vitamin B12](article:vitamin-b12) supplement. Choose hulled hemp seeds, and pale raw buckwheat groats rather than the brown, toasted kind.
 
 ### The day before
 

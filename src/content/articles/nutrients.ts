@@ -114,7 +114,7 @@ Plant-based diets are lower in two other omega-3 fats, EPA and DHA. A dietitian 
     dailyValueText: describeDailyValue(DAILY_VALUES.fiberG),
     foodSources: `Soaked chia, ground flax, almonds, raspberries, avocados and pears. A smoothie keeps its fibre, while a strained juice loses much of it.
 
-Every menu reaches the Daily Value. If that is new to you, [build up gently](article:build-up-fibre).`,
+The menus give about twice the Daily Value. If that is new to you, [build up gently](article:build-up-fibre).`,
     rankingKey: 'fiberG',
     sourceIds: ['dailyValues', 'usda'],
   },

@@ -29,7 +29,7 @@ Write one sentence about why you are doing this, and put it on the fridge door.`
     summary: 'Your gut is meeting more fibre than usual. Chew well and take it slowly.',
     body: `### What to eat
 
-Each day’s menu has at least 28 g of fibre, and often a good deal more. If that is a big step for you, make it gentler: grate hard vegetables, shred cabbage finely and chew until each mouthful is soft.
+The menus have about 45 to 70 g of fibre a day, around twice the usual reference of 28 g. That is a big step, so make it gentler: grate hard vegetables, shred cabbage finely and chew until each mouthful is soft.
 
 When a salad is too much to finish, put half in the fridge and come back to it mid-afternoon. Spreading food out is better than leaving it.
 
@@ -139,7 +139,7 @@ Check that your fridge is at 4 °C (40 °F) or below, and wipe out the salad dra
     summary: 'Look back kindly at the week, then make the next one a little easier.',
     body: `### What to eat
 
-Notice which meals you looked forward to this week and which felt like homework. Save the good ones as favourites. Four weeks is too long to keep eating something you dislike, so swap it for another dish of a similar size.
+Notice which meals you looked forward to this week and which felt like homework. Save the good ones as favourites. Four weeks is too long to keep eating something you dislike, so open **Your plan** from Today and swap it for another dish.
 
 Odds and ends in the fridge can go on the side of lunch with oil, vinegar and a pinch of salt.
 
@@ -149,7 +149,7 @@ Some people feel settled by now, and others are still finding their feet. Either
 
 ### For tomorrow
 
-Open Grocery and use **Shop for my plan** for the days ahead. Tick off what you already have before leaving the house. Buy some fruit ripe and some firm, so it is not all ready on the same morning.
+Open Grocery and use **Shop for my plan** for the days ahead. Untick what you already have before leaving the house. Buy some fruit ripe and some firm, so it is not all ready on the same morning.
 
 ### One small thing
 

@@ -51,7 +51,7 @@ Put a fork and a napkin in the bag you carry every day.`,
     summary: 'Ribbons, matchsticks or paper-thin slices: one vegetable, three new dishes.',
     body: `### What to eat
 
-When there is no heat, the knife does the cooking. A courgette is bland in chunks and silky in ribbons. Beetroot is hard work in cubes and sweet when grated. Fennel turns delicate once you can nearly see through it.
+When there is no heat, the knife does the cooking. Zucchini is bland in chunks and silky in ribbons. Beet is hard work in cubes and sweet when grated. Fennel turns delicate once you can nearly see through it.
 
 Aim for two textures in every bowl, one soft and one crisp. Thin pieces also take up more dressing, so they taste of more.
 
@@ -139,7 +139,7 @@ Rinse your mouth with water after your most acidic meal today.`,
     summary: 'You know more than you did on day 1. Try making one dish your own.',
     body: `### What to eat
 
-Take one of today’s dishes and change it. Swap like for like and it will still work: basil for coriander, peach for mango, sunflower seeds for pumpkin seeds. Keep the amounts about the same, so it remains a full meal.
+Take one of today’s dishes and change it. Swap like for like and it will still work: basil for cilantro, peach for mango, sunflower seeds for pumpkin seeds. Keep the amounts about the same, so it remains a full meal.
 
 A few things should not grow with your enthusiasm. Stay within two Brazil nuts and two tablespoons of ground flax a day, and always soak chia.
 

@@ -153,7 +153,7 @@ Make an occasion of dinner. Use the good plate, scatter some herbs and sit at th
 
 ### How it may feel
 
-Halfway can feel like a summit or like a long way still to go. Ask yourself three things:
+Halfway can feel like a summit or like a long way still to go. Think back over your daily check-ins and ask yourself three things:
 
 1. Do I have the energy for my normal day?
 2. Am I sleeping about as well as usual?

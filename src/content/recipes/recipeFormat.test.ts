@@ -14,6 +14,9 @@ import {
 
 import { recipes } from '.';
 
+const REGIONAL_ALIAS_PATTERN =
+  /\b(rocket|courgettes?|beetroots?|pak choi|(?<!ground )coriander)\b/gi;
+
 describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
   it('have kebab-case ids', () => {
     expect(findInvalidIds(category, ({ id }) => /^[a-z0-9]+(-[a-z0-9]+)*$/.test(id))).toEqual([]);
@@ -98,6 +101,12 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
 
   it('name no unlisted ingredient in the steps', () => {
     expect(findViolations(category, getUnlistedIngredientTerms)).toEqual([]);
+  });
+
+  it('use the ingredient list’s name in the steps, not a regional alias', () => {
+    expect(
+      findViolations(category, (recipe) => getStepText(recipe).match(REGIONAL_ALIAS_PATTERN) ?? []),
+    ).toEqual([]);
   });
 
   it('have no amounts in the steps', () => {

@@ -15,7 +15,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
       { ingredientId: 'sun-dried-tomato', amount: 1 / 4, unit: 'cup', preparation: 'dry-packed' },
       { ingredientId: 'sunflower-seed', amount: 1 / 4, unit: 'cup' },
       { ingredientId: 'pumpkin-seed', amount: 2, unit: 'tbsp' },
-      { ingredientId: 'chilli-powder', amount: 1, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 1, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'cumin', amount: 1 / 2, unit: 'tsp' },
       { ingredientId: 'salt', amount: 2, unit: 'pinch' },
       { ingredientId: 'carrot', amount: 1, unit: 'piece', preparation: 'chopped' },
@@ -106,13 +106,13 @@ export const boatAndStuffedRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the bhel puri with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
     steps: [
       {
-        text: 'Blend the dates, most of the lime juice, the cumin, ground ginger and water to a smooth, sweet and sour chutney, scraping down the jug as needed.',
+        text: 'Chop the dates finely so that the blades can catch them. Blend with most of the lime juice, the cumin, ground ginger and water to a sweet and sour chutney, scraping down the jug as needed.',
         ingredientIds: ['date', 'lime', 'cumin', 'ground-ginger', 'water'],
       },
       {
@@ -165,7 +165,7 @@ export const boatAndStuffedRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the stuffed peppers with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],

@@ -96,7 +96,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the bibimbap with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -268,7 +268,7 @@ export const bowlRecipes: Recipe[] = [
       { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'sunflower-seed', amount: 1 / 4, unit: 'cup' },
       { ingredientId: 'lemon', amount: 1 / 2, unit: 'piece', preparation: 'juiced' },
-      { ingredientId: 'water', amount: 1 / 4, unit: 'cup' },
+      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'garlic-clove', amount: 1 / 2, unit: 'piece' },
       { ingredientId: 'salt', amount: 2, unit: 'pinch' },
       { ingredientId: 'beet', amount: 1, unit: 'piece', preparation: 'peeled' },
@@ -283,7 +283,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the beet bowl with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -296,7 +296,7 @@ export const bowlRecipes: Recipe[] = [
     ],
     steps: [
       {
-        text: 'Drain the soaked sunflower seeds and blend with most of the lemon juice, the fresh water, garlic and half the salt for 1 minute, until as thick as soured cream.',
+        text: 'Drain the soaked sunflower seeds and blend with most of the lemon juice, the fresh water, garlic and half the salt for 1 minute, scraping down once, until as thick as soured cream.',
         ingredientIds: ['sunflower-seed', 'lemon', 'water', 'garlic-clove', 'salt'],
       },
       {
@@ -323,7 +323,7 @@ export const bowlRecipes: Recipe[] = [
     id: 'jerk-pineapple-bowl',
     title: 'Jerk pineapple bowl',
     description:
-      'Pineapple in a fiery allspice and thyme marinade, with limey buckwheat and cabbage.',
+      'Pineapple in a fiery allspice and thyme marinade, with buckwheat and limey cabbage.',
     category: 'entree',
     slots: ['lunch', 'dinner'],
     prepMinutes: 15,
@@ -360,7 +360,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the jerk bowl with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -431,7 +431,7 @@ export const bowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the risotto with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {

@@ -28,7 +28,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the raspberry porridge with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -86,7 +86,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the apple crumble bowl with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -142,7 +142,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the parfait with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -196,7 +196,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the peach cereal with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -259,7 +259,7 @@ export const buckwheatBreakfastRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the pear and cacao bowl with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],

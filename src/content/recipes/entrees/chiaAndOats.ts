@@ -10,11 +10,11 @@ export const chiaAndOatRecipes: Recipe[] = [
     slots: ['breakfast'],
     prepMinutes: 10,
     servings: 1,
-    equipmentIds: ['knife', 'blender'],
+    equipmentIds: ['knife', 'grater', 'blender'],
     tags: ['tropical', 'make-ahead', 'sweet'],
     ingredients: [
       { ingredientId: 'chia-seed', amount: 3, unit: 'tbsp' },
-      { ingredientId: 'coconut-milk', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'coconut-milk', amount: 3, unit: 'tbsp', preparation: 'full-fat' },
       { ingredientId: 'water', amount: 2 / 3, unit: 'cup' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'vanilla-extract', amount: 1 / 4, unit: 'tsp' },
@@ -42,7 +42,7 @@ export const chiaAndOatRecipes: Recipe[] = [
         ingredientIds: ['chia-seed'],
       },
       {
-        text: 'In the morning, dice half the mango. Blend the rest with the lime juice to a glossy purée.',
+        text: 'In the morning, dice half the mango. Mash the rest with the lime juice to a glossy purée.',
         ingredientIds: ['mango', 'lime'],
       },
       {

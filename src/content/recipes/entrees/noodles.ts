@@ -188,7 +188,7 @@ export const noodleRecipes: Recipe[] = [
         preparation: 'dry-packed, snipped',
       },
       { ingredientId: 'tomato', amount: 2, unit: 'piece', preparation: 'chopped' },
-      { ingredientId: 'garlic-clove', amount: 1, unit: 'piece' },
+      { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
       { ingredientId: 'red-chilli', amount: 1 / 4, unit: 'piece' },
       { ingredientId: 'oregano', amount: 1 / 2, unit: 'tsp' },
       { ingredientId: 'olive-oil', amount: 1, unit: 'tsp' },
@@ -264,7 +264,7 @@ export const noodleRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the sesame noodles with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -310,7 +310,7 @@ export const noodleRecipes: Recipe[] = [
       { ingredientId: 'carrot', amount: 2, unit: 'piece' },
       { ingredientId: 'salt', amount: 3, unit: 'pinch' },
       { ingredientId: 'cashew', amount: 1 / 4, unit: 'cup' },
-      { ingredientId: 'coconut-milk', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'coconut-milk', amount: 3, unit: 'tbsp', preparation: 'full-fat' },
       {
         ingredientId: 'lemongrass',
         amount: 1,

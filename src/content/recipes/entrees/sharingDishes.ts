@@ -138,7 +138,7 @@ export const sharingDishRecipes: Recipe[] = [
       'A savoury oat and walnut crust with thyme cream, shaved fennel and balsamic figs.',
     category: 'entree',
     slots: ['dinner'],
-    prepMinutes: 30,
+    prepMinutes: 35,
     servings: 2,
     equipmentIds: ['knife', 'food-processor', 'blender'],
     tags: ['french', 'weekend', 'guests'],
@@ -148,7 +148,7 @@ export const sharingDishRecipes: Recipe[] = [
       { ingredientId: 'flaxseed', amount: 2, unit: 'tbsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'salt', amount: 1 / 3, unit: 'tsp' },
-      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'water', amount: 0.5, unit: 'cup' },
       { ingredientId: 'cashew', amount: 1 / 2, unit: 'cup' },
       { ingredientId: 'lemon', amount: 1 / 2, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'garlic-clove', amount: 1 / 2, unit: 'piece' },
@@ -170,7 +170,7 @@ export const sharingDishRecipes: Recipe[] = [
     ],
     steps: [
       {
-        text: 'Grind the oats, walnuts, flaxseed, date and half the salt to fine crumbs in a food processor. Trickle in about half the water, until a pinch holds together.',
+        text: 'Grind the oats, walnuts, flaxseed, date and half the salt to fine crumbs in a food processor. Trickle in about a third of the water, until a pinch holds together.',
         ingredientIds: ['oat', 'walnut', 'flaxseed', 'date', 'salt', 'water'],
       },
       {
@@ -245,7 +245,7 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientIds: ['oat', 'pumpkin-seed', 'walnut'],
       },
       {
-        text: 'Blend the bell peppers, garlic, lemon juice, balsamic vinegar, cumin, smoked paprika, cayenne and salt to a rough purée.',
+        text: 'Pulse the bell peppers, garlic, lemon juice, balsamic vinegar, cumin, smoked paprika, cayenne and salt, pushing them down between bursts, to a rough purée.',
         ingredientIds: [
           'red-bell-pepper',
           'garlic-clove',
@@ -295,7 +295,7 @@ export const sharingDishRecipes: Recipe[] = [
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'garlic-clove', amount: 1, unit: 'piece' },
       { ingredientId: 'cumin', amount: 1, unit: 'tsp' },
-      { ingredientId: 'chilli-powder', amount: 2, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 2, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'allspice', amount: 1 / 4, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1 / 3, unit: 'tsp' },
       { ingredientId: 'olive-oil', amount: 1.5, unit: 'tbsp' },
@@ -311,7 +311,7 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the köfte with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -332,7 +332,7 @@ export const sharingDishRecipes: Recipe[] = [
         ingredientIds: ['buckwheat'],
       },
       {
-        text: 'Drain the soaked sun-dried tomatoes. Blend with the date, garlic, cumin, chilli powder, allspice, salt, olive oil and the juice of half the lemon, scraping down often, to a coarse paste.',
+        text: 'Drain the soaked sun-dried tomatoes, saving their water. Blend with the date, garlic, cumin, chilli powder, allspice, salt, olive oil and the juice of half the lemon, to a coarse paste. Scrape down often, and add the saved water by the spoonful if the blades stall.',
         ingredientIds: [
           'sun-dried-tomato',
           'date',

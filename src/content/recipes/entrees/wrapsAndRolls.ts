@@ -34,7 +34,7 @@ export const wrapAndRollRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the falafel with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -91,7 +91,7 @@ export const wrapAndRollRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'cashew', amount: 1 / 4, unit: 'cup' },
       { ingredientId: 'dried-apricot', amount: 2, unit: 'tbsp', preparation: 'chopped' },
-      { ingredientId: 'curry-powder', amount: 1.5, unit: 'tsp' },
+      { ingredientId: 'curry-powder', amount: 1, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'lemon', amount: 1 / 2, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'salt', amount: 3, unit: 'pinch' },
@@ -166,7 +166,7 @@ export const wrapAndRollRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the larb with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -349,7 +349,7 @@ export const wrapAndRollRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat for the dolmades with plenty of cold water and soak overnight in the fridge.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],

@@ -59,7 +59,7 @@ export const fruitJuiceRecipes: Recipe[] = [
       { ingredientId: 'watermelon', amount: 5, unit: 'cup', preparation: 'cubed and chilled' },
       { ingredientId: 'lime', amount: 1, unit: 'piece', preparation: 'halved' },
       { ingredientId: 'water', amount: 0.5, unit: 'cup', preparation: 'cold' },
-      { ingredientId: 'chilli-powder', amount: 1, unit: 'pinch' },
+      { ingredientId: 'chilli-powder', amount: 1, unit: 'pinch', preparation: 'mild' },
       { ingredientId: 'salt', amount: 2, unit: 'pinch' },
     ],
     advancePreparations: [],

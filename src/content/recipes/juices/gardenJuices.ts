@@ -184,7 +184,7 @@ export const gardenJuiceRecipes: Recipe[] = [
         ingredientId: 'red-bell-pepper',
         amount: 0.5,
         unit: 'piece',
-        preparation: 'seeded and chopped',
+        preparation: 'deseeded and chopped',
       },
       { ingredientId: 'celery-stalk', amount: 2, unit: 'piece' },
       { ingredientId: 'radish', amount: 2, unit: 'piece', preparation: 'trimmed' },
@@ -283,7 +283,7 @@ export const gardenJuiceRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'yellow-bell-pepper', amount: 1, unit: 'piece' },
       { ingredientId: 'tangerine', amount: 3, unit: 'piece', preparation: 'peeled' },
-      { ingredientId: 'red-chilli', amount: 0.125, unit: 'piece', preparation: 'seeded' },
+      { ingredientId: 'red-chilli', amount: 0.125, unit: 'piece', preparation: 'deseeded' },
       { ingredientId: 'lime', amount: 0.25, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
     ],

@@ -13,7 +13,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
     equipmentIds: ['knife', 'strainer'],
     tags: ['lebanese', 'herby', 'packed lunch'],
     ingredients: [
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'tomato', amount: 2, unit: 'piece', preparation: 'finely diced' },
       { ingredientId: 'lemon', amount: 0.5, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'olive-oil', amount: 2, unit: 'tsp' },
@@ -35,7 +35,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -58,7 +58,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       },
       { text: 'Serve with the romaine leaves for scooping.', ingredientIds: ['romaine-lettuce'] },
     ],
-    storageNote: 'Keeps 2 days in the fridge, with the romaine wrapped separately.',
+    storageNote: 'Keeps for 2 days in the fridge, with the romaine wrapped separately.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['parsley', 'buckwheat'],
@@ -83,7 +83,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       { ingredientId: 'cardamom', amount: 2, unit: 'pinch', preparation: 'ground' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'dried-apricot', amount: 3, unit: 'tbsp', preparation: 'cut into slivers' },
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'carrot', amount: 1, unit: 'piece', preparation: 'coarsely grated' },
       { ingredientId: 'spring-onion', amount: 1, unit: 'piece', preparation: 'thinly sliced' },
       { ingredientId: 'dill', amount: 0.25, unit: 'cup', preparation: 'chopped' },
@@ -96,7 +96,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -114,7 +114,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['buckwheat'],
       },
       {
-        text: 'Fold in the carrot, spring onion and dill, and mound the salad on the rocket.',
+        text: 'Fold in the carrot, spring onion and dill, and mound the salad on the arugula.',
         ingredientIds: ['carrot', 'spring-onion', 'dill', 'arugula'],
       },
       {
@@ -122,7 +122,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['pistachio', 'pomegranate'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge. Add the rocket and pistachios as you serve.',
+    storageNote: 'Keeps for 2 days in the fridge. Add the arugula and pistachios as you serve.',
     illustration: {
       form: 'composed-bowl',
       baseIngredientIds: ['buckwheat', 'arugula'],
@@ -146,7 +146,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       { ingredientId: 'maple-syrup', amount: 1, unit: 'tsp' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'dill', amount: 0.5, unit: 'cup', preparation: 'chopped' },
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'beet', amount: 1, unit: 'piece', preparation: 'peeled and coarsely grated' },
       { ingredientId: 'green-apple', amount: 0.5, unit: 'piece', preparation: 'cored and diced' },
       { ingredientId: 'caraway-seed', amount: 0.25, unit: 'tsp', preparation: 'crushed' },
@@ -159,7 +159,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -181,7 +181,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['watercress', 'pumpkin-seed'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge. Store the cucumber apart so that it stays green.',
+    storageNote: 'Keeps for 2 days in the fridge. Store the cucumber apart so that it stays green.',
     illustration: {
       form: 'composed-bowl',
       baseIngredientIds: ['buckwheat', 'watercress'],
@@ -207,7 +207,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       { ingredientId: 'olive-oil', amount: 1, unit: 'tsp' },
       { ingredientId: 'fennel-seed', amount: 0.25, unit: 'tsp', preparation: 'crushed' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'caper', amount: 1, unit: 'tbsp', preparation: 'rinsed' },
       { ingredientId: 'parsley', amount: 1 / 3, unit: 'cup', preparation: 'chopped' },
       { ingredientId: 'pine-nut', amount: 1, unit: 'tbsp' },
@@ -219,7 +219,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -241,7 +241,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['pine-nut', 'pumpkin-seed', 'red-chilli'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge in a tightly closed tub.',
+    storageNote: 'Keeps for 2 days in the fridge in a tightly closed tub.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['cauliflower', 'buckwheat'],
@@ -266,7 +266,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       { ingredientId: 'olive-oil', amount: 1, unit: 'tsp' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'corn-cob', amount: 1, unit: 'piece', preparation: 'kernels cut off' },
       { ingredientId: 'arugula', amount: 1.5, unit: 'cup' },
       { ingredientId: 'basil', amount: 0.5, unit: 'cup' },
@@ -277,7 +277,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -298,7 +298,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['buckwheat', 'corn-cob'],
       },
       {
-        text: 'Pour the fruit juices over the buckwheat and stir until they disappear, then toss in the rocket.',
+        text: 'Pour the fruit juices over the buckwheat and stir until they disappear, then toss in the arugula.',
         ingredientIds: ['arugula'],
       },
       {
@@ -306,7 +306,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientIds: ['basil', 'pumpkin-seed'],
       },
     ],
-    storageNote: 'Best eaten at once. Without the leaves, it keeps 24 hours in the fridge.',
+    storageNote: 'Best eaten at once. Without the leaves, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'composed-bowl',
       baseIngredientIds: ['buckwheat', 'arugula'],
@@ -331,7 +331,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece', preparation: 'finely grated' },
       { ingredientId: 'smoked-paprika', amount: 0.25, unit: 'tsp' },
       { ingredientId: 'cayenne', amount: 2, unit: 'pinch' },
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'tamari', amount: 1.5, unit: 'tsp' },
       { ingredientId: 'sesame-oil', amount: 1, unit: 'tsp' },
       { ingredientId: 'sesame-seed', amount: 2.5, unit: 'tbsp', preparation: 'lightly crushed' },
@@ -355,7 +355,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -385,7 +385,7 @@ export const buckwheatSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'The daikon and buckwheat keep 2 days in the fridge. Cut the pear and nori as you serve.',
+      'The daikon and buckwheat keep for 2 days in the fridge. Cut the pear and nori as you serve.',
     illustration: {
       form: 'composed-bowl',
       baseIngredientIds: ['buckwheat'],

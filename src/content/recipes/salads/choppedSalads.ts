@@ -20,7 +20,7 @@ export const choppedSaladRecipes: Recipe[] = [
       { ingredientId: 'salt', amount: 3, unit: 'pinch' },
       { ingredientId: 'cashew', amount: 0.25, unit: 'cup' },
       { ingredientId: 'lemon', amount: 0.25, unit: 'piece', preparation: 'juiced' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       {
         ingredientId: 'cucumber',
         amount: 1 / 3,
@@ -33,7 +33,7 @@ export const choppedSaladRecipes: Recipe[] = [
         unit: 'piece',
         preparation: 'sliced into rings',
       },
-      { ingredientId: 'black-olive', amount: 2, unit: 'tbsp', preparation: 'stoned' },
+      { ingredientId: 'black-olive', amount: 2, unit: 'tbsp', preparation: 'pitted' },
       { ingredientId: 'olive-oil', amount: 1, unit: 'tsp' },
     ],
     advancePreparations: [
@@ -41,7 +41,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -70,7 +70,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['cucumber', 'green-bell-pepper', 'black-olive', 'olive-oil'],
       },
     ],
-    storageNote: 'Keeps 24 hours in the fridge, with the cashew curds in their own tub.',
+    storageNote: 'Keeps for 24 hours in the fridge, with the cashew curds in their own tub.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['tomato', 'cucumber'],
@@ -81,7 +81,7 @@ export const choppedSaladRecipes: Recipe[] = [
     id: 'sesame-crunch-fattoush',
     title: 'Sesame crunch fattoush',
     description:
-      "A lemony Lebanese chopped salad with pomegranate, and sticky za'atar clusters in place of the bread.",
+      'A lemony Lebanese chopped salad with pomegranate, and sticky za’atar clusters in place of the bread.',
     category: 'salad',
     slots: ['lunch', 'dinner'],
     prepMinutes: 15,
@@ -89,7 +89,7 @@ export const choppedSaladRecipes: Recipe[] = [
     equipmentIds: ['knife', 'grater'],
     tags: ['lebanese', 'herby', 'crunchy'],
     ingredients: [
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, pitted' },
       { ingredientId: 'sesame-seed', amount: 2, unit: 'tbsp' },
       { ingredientId: 'pumpkin-seed', amount: 3, unit: 'tbsp', preparation: 'chopped' },
       { ingredientId: 'oregano', amount: 0.5, unit: 'tsp' },
@@ -123,7 +123,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['pomegranate'],
       },
     ],
-    storageNote: 'Eat the salad at once. The clusters keep 2 days in the fridge.',
+    storageNote: 'Eat the salad at once. The clusters keep for 2 days in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['romaine-lettuce', 'cucumber'],
@@ -181,7 +181,7 @@ export const choppedSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Keeps 2 days in the fridge and tastes even better the next day. Add the seeds as you serve.',
+      'Keeps for 2 days in the fridge and tastes even better the next day. Add the seeds as you serve.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['broccoli'],
@@ -195,7 +195,7 @@ export const choppedSaladRecipes: Recipe[] = [
       'Sweet raw corn in a lime and garlic cream, with jalapeño, crisp radish and a dusting of chilli.',
     category: 'salad',
     slots: ['lunch', 'dinner'],
-    prepMinutes: 15,
+    prepMinutes: 20,
     servings: 2,
     equipmentIds: ['knife', 'blender'],
     tags: ['mexican', 'creamy', 'summer'],
@@ -217,7 +217,7 @@ export const choppedSaladRecipes: Recipe[] = [
       { ingredientId: 'spring-onion', amount: 2, unit: 'piece', preparation: 'sliced' },
       { ingredientId: 'cilantro', amount: 0.5, unit: 'cup', preparation: 'chopped' },
       { ingredientId: 'pumpkin-seed', amount: 1 / 3, unit: 'cup', preparation: 'finely chopped' },
-      { ingredientId: 'chilli-powder', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 0.5, unit: 'tsp', preparation: 'mild' },
     ],
     advancePreparations: [],
     steps: [
@@ -230,7 +230,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['hemp-seed', 'lime', 'garlic-clove', 'salt', 'water'],
       },
       {
-        text: 'Stir the cream into the bowl with the bell pepper, radishes, jalapeño, spring onions and coriander leaves.',
+        text: 'Stir the cream into the bowl with the bell pepper, radishes, jalapeño, spring onions and cilantro.',
         ingredientIds: ['red-bell-pepper', 'radish', 'jalapeno', 'spring-onion', 'cilantro'],
       },
       {
@@ -238,7 +238,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['pumpkin-seed', 'chilli-powder'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge. Stir well before serving.',
+    storageNote: 'Keeps for 2 days in the fridge. Stir well before serving.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['corn-cob'],
@@ -261,13 +261,13 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientId: 'date',
         amount: 1,
         unit: 'piece',
-        preparation: 'soft, stoned and finely chopped',
+        preparation: 'soft, pitted and finely chopped',
       },
       { ingredientId: 'lime', amount: 0.75, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'cumin', amount: 0.5, unit: 'tsp', preparation: 'ground' },
       { ingredientId: 'cayenne', amount: 1, unit: 'pinch' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'mango', amount: 0.5, unit: 'piece', preparation: 'firm, peeled and diced' },
       { ingredientId: 'tomato', amount: 1, unit: 'piece', preparation: 'deseeded and diced' },
       { ingredientId: 'cucumber', amount: 0.25, unit: 'piece', preparation: 'diced' },
@@ -282,7 +282,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -300,12 +300,12 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['mango', 'tomato', 'cucumber', 'red-onion'],
       },
       {
-        text: 'Stir in the mint, coriander leaves and sunflower seeds just before eating, and top with the pumpkin seeds.',
+        text: 'Stir in the mint, cilantro and sunflower seeds just before eating, and top with the pumpkin seeds.',
         ingredientIds: ['mint', 'cilantro', 'sunflower-seed', 'pumpkin-seed'],
       },
     ],
     storageNote:
-      'Best eaten at once. Without the chutney and seeds, it keeps 24 hours in the fridge.',
+      'Best eaten at once. Without the chutney and seeds, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['buckwheat', 'cucumber'],
@@ -332,7 +332,7 @@ export const choppedSaladRecipes: Recipe[] = [
       { ingredientId: 'ground-coriander', amount: 0.5, unit: 'tsp' },
       { ingredientId: 'cayenne', amount: 1, unit: 'pinch' },
       { ingredientId: 'beet', amount: 2, unit: 'piece', preparation: 'peeled and finely grated' },
-      { ingredientId: 'prune', amount: 5, unit: 'piece', preparation: 'stoned and chopped' },
+      { ingredientId: 'prune', amount: 5, unit: 'piece', preparation: 'pitted and chopped' },
       { ingredientId: 'cilantro', amount: 0.5, unit: 'cup', preparation: 'chopped' },
       { ingredientId: 'pomegranate', amount: 0.25, unit: 'piece', preparation: 'seeds only' },
       { ingredientId: 'endive', amount: 1, unit: 'piece', preparation: 'leaves separated' },
@@ -348,7 +348,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['hemp-seed', 'red-wine-vinegar', 'ground-coriander', 'cayenne'],
       },
       {
-        text: 'Add the beets, prunes and fresh coriander, and mix firmly for 1 minute, until the juice turns the dressing deep pink.',
+        text: 'Add the beets, prunes and cilantro, and mix firmly for 1 minute, until the juice turns the dressing deep pink.',
         ingredientIds: ['beet', 'prune', 'cilantro'],
       },
       {
@@ -356,7 +356,7 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['pomegranate', 'endive'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge, with the endive wrapped separately.',
+    storageNote: 'Keeps for 2 days in the fridge, with the endive wrapped separately.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['beet'],
@@ -405,11 +405,11 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['shredded-coconut'],
       },
       {
-        text: 'Add the cumin, salt and coriander leaves only as you serve, so that the vegetables stay crisp.',
+        text: 'Add the cumin, salt and cilantro only as you serve, so that the vegetables stay crisp.',
         ingredientIds: ['cumin', 'salt', 'cilantro'],
       },
     ],
-    storageNote: 'Best eaten at once. Unsalted, it keeps 24 hours in the fridge.',
+    storageNote: 'Best eaten at once. Unsalted, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['cucumber', 'tomato'],
@@ -465,7 +465,8 @@ export const choppedSaladRecipes: Recipe[] = [
         ingredientIds: ['sesame-seed'],
       },
     ],
-    storageNote: 'Crispest eaten at once, but it keeps 24 hours in the fridge as a light pickle.',
+    storageNote:
+      'Crispest eaten at once, but it keeps for 24 hours in the fridge as a light pickle.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['cucumber'],

@@ -43,7 +43,7 @@ export const fruitSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Best eaten at once. Without the banana and topping, it keeps 24 hours in the fridge.',
+      'Best eaten at once. Without the banana and topping, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['papaya'],
@@ -86,7 +86,7 @@ export const fruitSaladRecipes: Recipe[] = [
       },
       { text: 'Finish with the almonds and mint.', ingredientIds: ['almond', 'mint'] },
     ],
-    storageNote: 'The sliced fruit keeps 2 days in the fridge. Dress it as you serve.',
+    storageNote: 'The sliced fruit keeps for 2 days in the fridge. Dress it as you serve.',
     illustration: {
       form: 'platter',
       baseIngredientIds: ['orange', 'tangerine'],
@@ -107,7 +107,7 @@ export const fruitSaladRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'lime', amount: 1, unit: 'piece', preparation: 'zested and juiced' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
-      { ingredientId: 'chilli-powder', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 0.5, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'watermelon', amount: 3, unit: 'cup', preparation: 'chilled and cubed' },
       {
         ingredientId: 'cantaloupe',
@@ -134,7 +134,7 @@ export const fruitSaladRecipes: Recipe[] = [
         ingredientIds: ['pumpkin-seed', 'mint'],
       },
     ],
-    storageNote: 'Eat at once when salted. The cut melon keeps 2 days in the fridge.',
+    storageNote: 'Eat at once when salted. The cut melon keeps for 2 days in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['watermelon'],
@@ -186,7 +186,7 @@ export const fruitSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Best eaten at once. Without the banana and seeds, it keeps 24 hours in the fridge.',
+      'Best eaten at once. Without the banana and seeds, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'chopped-salad',
       baseIngredientIds: ['peach', 'banana'],

@@ -13,7 +13,7 @@ export const leafSaladRecipes: Recipe[] = [
     equipmentIds: ['knife', 'grater', 'strainer'],
     tags: ['classic', 'savoury', 'creamy'],
     ingredients: [
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'caper', amount: 2, unit: 'tsp', preparation: 'rinsed and chopped' },
       { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece', preparation: 'finely grated' },
       { ingredientId: 'tahini', amount: 2, unit: 'tbsp' },
@@ -32,7 +32,7 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -59,7 +59,7 @@ export const leafSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'The dressed kale keeps 24 hours in the fridge. Add the romaine and the crumb as you serve.',
+      'The dressed kale keeps for 24 hours in the fridge. Add the romaine and the crumb as you serve.',
     illustration: {
       form: 'leaf-salad',
       baseIngredientIds: ['kale', 'romaine-lettuce'],
@@ -113,7 +113,7 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientIds: ['pomegranate', 'pumpkin-seed'],
       },
     ],
-    storageNote: 'Keeps 24 hours in the fridge, tightly covered.',
+    storageNote: 'Keeps for 24 hours in the fridge, tightly covered.',
     illustration: {
       form: 'leaf-salad',
       baseIngredientIds: ['kale'],
@@ -165,7 +165,7 @@ export const leafSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'The apple mixture keeps 24 hours in the fridge. Keep the watercress apart until you eat.',
+      'The apple mixture keeps for 24 hours in the fridge. Keep the watercress apart until you eat.',
     illustration: {
       form: 'leaf-salad',
       baseIngredientIds: ['watercress'],
@@ -196,7 +196,7 @@ export const leafSaladRecipes: Recipe[] = [
         unit: 'piece',
         preparation: 'very thinly sliced',
       },
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'spinach', amount: 1, unit: 'cup', preparation: 'baby leaves' },
       { ingredientId: 'butter-lettuce', amount: 0.5, unit: 'piece', preparation: 'torn' },
       { ingredientId: 'almond', amount: 3, unit: 'tbsp', preparation: 'sliced' },
@@ -206,7 +206,7 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -235,7 +235,8 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientIds: ['spinach', 'butter-lettuce', 'almond'],
       },
     ],
-    storageNote: 'Eat at once after tossing. The dressed buckwheat keeps 24 hours in the fridge.',
+    storageNote:
+      'Eat at once after tossing. The dressed buckwheat keeps for 24 hours in the fridge.',
     illustration: {
       form: 'leaf-salad',
       baseIngredientIds: ['spinach', 'butter-lettuce'],
@@ -262,7 +263,7 @@ export const leafSaladRecipes: Recipe[] = [
       { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
       { ingredientId: 'salt', amount: 1 / 3, unit: 'tsp' },
       { ingredientId: 'water', amount: 0.5, unit: 'cup' },
-      { ingredientId: 'buckwheat', amount: 2 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 2 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       {
         ingredientId: 'asparagus',
         amount: 150,
@@ -284,7 +285,7 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Cover the buckwheat groats with plenty of cold water and leave them to soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -316,7 +317,7 @@ export const leafSaladRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Keeps 24 hours in the fridge, with the leaves apart and the dressing in a closed jar.',
+      'Keeps for 24 hours in the fridge, with the leaves apart and the dressing in a closed jar.',
     illustration: {
       form: 'leaf-salad',
       baseIngredientIds: ['butter-lettuce'],
@@ -327,7 +328,7 @@ export const leafSaladRecipes: Recipe[] = [
     id: 'bitter-leaf-plum-salad',
     title: 'Bitter leaves with plums',
     description:
-      'Radicchio, endive and rocket sweetened with balsamic plums and pecans, to eat beside a main dish.',
+      'Radicchio, endive and arugula sweetened with balsamic plums and pecans, to eat beside a main dish.',
     category: 'salad',
     slots: ['lunch', 'dinner', 'snack'],
     prepMinutes: 10,
@@ -361,7 +362,7 @@ export const leafSaladRecipes: Recipe[] = [
         ingredientIds: ['radicchio', 'endive'],
       },
       {
-        text: 'Lift out the plums and whisk the olive oil into the syrup. Toss it with the crisped leaves and the rocket until they glisten.',
+        text: 'Lift out the plums and whisk the olive oil into the syrup. Toss it with the crisped leaves and the arugula until they glisten.',
         ingredientIds: ['olive-oil', 'arugula'],
       },
       { text: 'Lay the plums on top and crumble over the pecans.', ingredientIds: ['pecan'] },

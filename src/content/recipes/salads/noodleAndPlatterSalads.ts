@@ -15,7 +15,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
       { ingredientId: 'red-chilli', amount: 0.5, unit: 'piece', preparation: 'sliced' },
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, pitted' },
       { ingredientId: 'lime', amount: 1, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'tamari', amount: 1.5, unit: 'tsp' },
       { ingredientId: 'cherry-tomato', amount: 0.5, unit: 'cup', preparation: 'halved' },
@@ -45,11 +45,12 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['kohlrabi', 'carrot'],
       },
       {
-        text: 'Toss in the mango and coriander leaves, pile onto a plate with all the juices and cover with the cashews.',
+        text: 'Toss in the mango and cilantro, pile onto a plate with all the juices and cover with the cashews.',
         ingredientIds: ['mango', 'cilantro', 'cashew'],
       },
     ],
-    storageNote: 'Best eaten at once. Undressed, the grated vegetables keep 2 days in the fridge.',
+    storageNote:
+      'Best eaten at once. Undressed, the grated vegetables keep for 2 days in the fridge.',
     illustration: {
       form: 'noodles',
       baseIngredientIds: ['kohlrabi', 'carrot'],
@@ -86,7 +87,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['cucumber', 'carrot'],
       },
       {
-        text: 'Mash the almond butter, miso, ginger and rice vinegar together. Squeeze in the juice of half the orange, stirring until the dressing falls in a thick ribbon.',
+        text: 'Mash the almond butter, miso, ginger and rice vinegar together. Squeeze in the juice of half the orange, stirring until the dressing pours like cream.',
         ingredientIds: ['almond-butter', 'miso', 'ginger', 'rice-vinegar', 'orange'],
       },
       {
@@ -98,7 +99,8 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['sesame-seed'],
       },
     ],
-    storageNote: 'Eat at once, before the cucumber weeps. The dressing keeps 2 days in the fridge.',
+    storageNote:
+      'Eat at once, before the cucumber weeps. The dressing keeps for 2 days in the fridge.',
     illustration: {
       form: 'noodles',
       baseIngredientIds: ['cucumber', 'carrot'],
@@ -140,7 +142,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         unit: 'piece',
         preparation: 'thinly sliced',
       },
-      { ingredientId: 'black-olive', amount: 1, unit: 'tbsp', preparation: 'stoned' },
+      { ingredientId: 'black-olive', amount: 1, unit: 'tbsp', preparation: 'pitted' },
     ],
     advancePreparations: [
       {
@@ -173,7 +175,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['tomato', 'yellow-bell-pepper', 'black-olive'],
       },
     ],
-    storageNote: 'Eat the platter at once. The seed mixture keeps 2 days in the fridge.',
+    storageNote: 'Eat the platter at once. The seed mixture keeps for 2 days in the fridge.',
     illustration: {
       form: 'platter',
       baseIngredientIds: ['butter-lettuce'],
@@ -183,7 +185,8 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
   {
     id: 'fig-zucchini-carpaccio',
     title: 'Fig and zucchini carpaccio',
-    description: 'Lemony zucchini shavings and ripe figs under rocket and a minty pistachio crumb.',
+    description:
+      'Lemony zucchini shavings and ripe figs under arugula and a minty pistachio crumb.',
     category: 'salad',
     slots: ['lunch', 'dinner'],
     prepMinutes: 15,
@@ -217,7 +220,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['pistachio', 'mint', 'hemp-seed'],
       },
       {
-        text: 'Tear the figs open over the zucchini and pile the rocket in the middle.',
+        text: 'Tear the figs open over the zucchini and pile the arugula in the middle.',
         ingredientIds: ['fig', 'arugula'],
       },
       {
@@ -249,7 +252,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
       { ingredientId: 'olive-oil', amount: 1, unit: 'tbsp' },
       { ingredientId: 'red-wine-vinegar', amount: 1, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
-      { ingredientId: 'green-olive', amount: 8, unit: 'piece', preparation: 'stoned and torn' },
+      { ingredientId: 'green-olive', amount: 8, unit: 'piece', preparation: 'pitted and torn' },
       { ingredientId: 'black-pepper', amount: 3, unit: 'pinch' },
     ],
     advancePreparations: [],
@@ -271,7 +274,7 @@ export const noodleAndPlatterSaladRecipes: Recipe[] = [
         ingredientIds: ['green-olive', 'black-pepper'],
       },
     ],
-    storageNote: 'Keeps 24 hours in the fridge, though the fennel loses its curl.',
+    storageNote: 'Keeps for 24 hours in the fridge, though the fennel loses its curl.',
     illustration: {
       form: 'platter',
       baseIngredientIds: ['orange'],

@@ -51,7 +51,7 @@ export const slawRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Keeps 2 days in the fridge with the dressing in its own jar. Add the seeds as you serve.',
+      'Keeps for 2 days in the fridge with the dressing in its own jar. Add the seeds as you serve.',
     illustration: {
       form: 'composed-bowl',
       baseIngredientIds: ['kale'],
@@ -114,7 +114,7 @@ export const slawRecipes: Recipe[] = [
         ingredientIds: ['almond', 'sesame-seed'],
       },
     ],
-    storageNote: 'Best eaten at once. Undressed, it keeps 24 hours in the fridge.',
+    storageNote: 'Best eaten at once. Undressed, it keeps for 24 hours in the fridge.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['napa-cabbage', 'bok-choy'],
@@ -140,7 +140,7 @@ export const slawRecipes: Recipe[] = [
       { ingredientId: 'cinnamon', amount: 1, unit: 'pinch' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'carrot', amount: 3, unit: 'piece', preparation: 'coarsely grated' },
-      { ingredientId: 'date', amount: 1.5, unit: 'piece', preparation: 'stoned and chopped' },
+      { ingredientId: 'date', amount: 1.5, unit: 'piece', preparation: 'pitted and chopped' },
       { ingredientId: 'orange', amount: 1, unit: 'piece' },
       { ingredientId: 'parsley', amount: 0.25, unit: 'cup', preparation: 'chopped' },
       { ingredientId: 'pumpkin-seed', amount: 0.25, unit: 'cup' },
@@ -166,7 +166,7 @@ export const slawRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Keeps 2 days in the fridge, and the spices mellow overnight. Add the seeds as you serve.',
+      'Keeps for 2 days in the fridge, and the spices mellow overnight. Add the seeds as you serve.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['carrot'],
@@ -233,7 +233,7 @@ export const slawRecipes: Recipe[] = [
       { text: 'Pile into bowls and top with the pumpkin seeds.', ingredientIds: ['pumpkin-seed'] },
     ],
     storageNote:
-      'Keeps 2 days in the fridge. Toss again before serving, as the pineapple lets out juice.',
+      'Eat at once when dressed, as pineapple turns the blended seeds bitter. Undressed, it keeps for 2 days in the fridge.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['green-cabbage'],
@@ -294,7 +294,7 @@ export const slawRecipes: Recipe[] = [
       },
     ],
     storageNote:
-      'Keeps 2 days in the fridge without the pear, which is best cut just before eating.',
+      'Keeps for 2 days in the fridge without the pear, which is best cut just before eating.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['brussels-sprout'],
@@ -353,7 +353,7 @@ export const slawRecipes: Recipe[] = [
         ingredientIds: ['parsley', 'black-pepper'],
       },
     ],
-    storageNote: 'Keeps 2 days in the fridge and grows more tender as it stands.',
+    storageNote: 'Keeps for 2 days in the fridge and grows more tender as it stands.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['celeriac'],
@@ -402,7 +402,7 @@ export const slawRecipes: Recipe[] = [
       },
       { text: 'Top with the sunflower seeds and dill.', ingredientIds: ['sunflower-seed', 'dill'] },
     ],
-    storageNote: 'Keeps 2 days in the fridge in a covered jar.',
+    storageNote: 'Keeps for 2 days in the fridge in a covered jar.',
     illustration: {
       form: 'slaw',
       baseIngredientIds: ['sauerkraut', 'carrot'],

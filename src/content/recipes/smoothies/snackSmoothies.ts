@@ -12,7 +12,7 @@ export const snackSmoothieRecipes: Recipe[] = [
     equipmentIds: ['knife', 'blender'],
     tags: ['summer', 'berry', 'light'],
     ingredients: [
-      { ingredientId: 'watermelon', amount: 2, unit: 'cup', preparation: 'cubed and seeded' },
+      { ingredientId: 'watermelon', amount: 2, unit: 'cup', preparation: 'cubed and deseeded' },
       { ingredientId: 'strawberry', amount: 1, unit: 'cup', preparation: 'hulled' },
       { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'maple-syrup', amount: 1, unit: 'tsp' },
@@ -61,7 +61,7 @@ export const snackSmoothieRecipes: Recipe[] = [
     tags: ['caribbean', 'tropical', 'creamy'],
     ingredients: [
       { ingredientId: 'pineapple', amount: 0.5, unit: 'piece', preparation: 'ripe' },
-      { ingredientId: 'coconut-milk', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'coconut-milk', amount: 1 / 3, unit: 'cup', preparation: 'full-fat' },
       { ingredientId: 'coconut-water', amount: 1, unit: 'cup', preparation: 'chilled' },
       { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'nutmeg', amount: 1, unit: 'pinch' },
@@ -108,7 +108,7 @@ export const snackSmoothieRecipes: Recipe[] = [
     ingredients: [
       { ingredientId: 'cantaloupe', amount: 0.5, unit: 'piece', preparation: 'ripe and chilled' },
       { ingredientId: 'sunflower-seed', amount: 3, unit: 'tbsp' },
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'lime', amount: 0.25, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'cinnamon', amount: 1, unit: 'pinch' },
       { ingredientId: 'water', amount: 1 / 3, unit: 'cup', preparation: 'cold' },
@@ -285,7 +285,7 @@ export const snackSmoothieRecipes: Recipe[] = [
       },
       { ingredientId: 'hazelnut', amount: 3, unit: 'tbsp' },
       { ingredientId: 'cacao-powder', amount: 1, unit: 'tbsp' },
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'water', amount: 0.75, unit: 'cup', preparation: 'ice-cold' },
     ],

@@ -10,15 +10,15 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     slots: ['breakfast'],
     prepMinutes: 10,
     servings: 1,
-    equipmentIds: ['knife', 'blender'],
+    equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['tropical', 'bowl', 'bright'],
     ingredients: [
       { ingredientId: 'mango', amount: 0.75, unit: 'piece', preparation: 'ripe' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'chia-seed', amount: 1, unit: 'tbsp' },
       { ingredientId: 'hemp-seed', amount: 2, unit: 'tbsp' },
       { ingredientId: 'tangerine', amount: 1, unit: 'piece', preparation: 'peeled' },
-      { ingredientId: 'water', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'turmeric', amount: 1, unit: 'pinch' },
       { ingredientId: 'passion-fruit', amount: 2, unit: 'piece', preparation: 'halved' },
       { ingredientId: 'goji-berry', amount: 1, unit: 'tbsp' },
@@ -35,7 +35,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Rinse the buckwheat groats, cover with plenty of cold water and soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -56,7 +56,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
         ingredientIds: ['tangerine', 'hemp-seed', 'water', 'turmeric'],
       },
       {
-        text: 'Add the mango and pulse until smooth and stiff enough to hold the mark of a spoon.',
+        text: 'Add the mango and pulse, scraping down the jug, until smooth and stiff enough to hold the mark of a spoon.',
         ingredientIds: [],
       },
       {
@@ -80,14 +80,14 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     slots: ['breakfast'],
     prepMinutes: 10,
     servings: 1,
-    equipmentIds: ['knife', 'blender'],
+    equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['tropical', 'bowl', 'green'],
     ingredients: [
       { ingredientId: 'pineapple', amount: 0.25, unit: 'piece', preparation: 'ripe' },
       { ingredientId: 'kale', amount: 1.5, unit: 'cup', preparation: 'stalks removed' },
-      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 0.25, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'pumpkin-seed', amount: 0.25, unit: 'cup' },
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
       { ingredientId: 'water', amount: 0.5, unit: 'cup' },
       { ingredientId: 'kiwi', amount: 1, unit: 'piece', preparation: 'peeled and sliced' },
@@ -105,7 +105,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Rinse the buckwheat groats, cover with plenty of cold water and soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
     ],
@@ -159,7 +159,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
         ingredientIds: ['oat', 'hemp-seed'],
       },
       {
-        text: 'Discard the seeds of the papaya and scoop the flesh into the jug. Add the lime juice and vanilla and blend for 40 seconds, until as smooth as custard.',
+        text: 'Discard the seeds of the papaya and scoop the flesh into the jug. Add the lime juice and vanilla and blend for 40 seconds, until as smooth as custard. Loosen with a splash of water if the blades stall.',
         ingredientIds: ['papaya', 'lime', 'vanilla-extract'],
       },
       {
@@ -245,11 +245,11 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
     slots: ['breakfast'],
     prepMinutes: 10,
     servings: 1,
-    equipmentIds: ['knife', 'blender'],
+    equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['winter', 'bowl', 'spiced'],
     ingredients: [
       { ingredientId: 'persimmon', amount: 1.5, unit: 'piece', preparation: 'very ripe' },
-      { ingredientId: 'buckwheat', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'buckwheat', amount: 3, unit: 'tbsp', preparation: 'raw, not toasted' },
       { ingredientId: 'pumpkin-seed', amount: 3, unit: 'tbsp' },
       { ingredientId: 'chia-seed', amount: 1, unit: 'tbsp' },
       { ingredientId: 'ginger', amount: 1, unit: 'tsp', preparation: 'chopped' },
@@ -263,7 +263,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
         ingredientId: 'buckwheat',
         method: 'soak',
         instruction:
-          'Rinse the buckwheat groats, cover with plenty of cold water and soak in the fridge overnight.',
+          'Cover the buckwheat with plenty of cold water and soak it in the fridge overnight.',
         leadMinutes: 480,
       },
       {
@@ -317,7 +317,7 @@ export const tropicalAndDessertBowlRecipes: Recipe[] = [
       { ingredientId: 'mint', amount: 0.25, unit: 'cup', preparation: 'leaves only' },
       { ingredientId: 'hemp-seed', amount: 3, unit: 'tbsp' },
       { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
-      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, stoned' },
+      { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'soft, pitted' },
       { ingredientId: 'cacao-powder', amount: 1, unit: 'tbsp' },
       { ingredientId: 'sunflower-seed-butter', amount: 2, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },

@@ -100,7 +100,7 @@ export const dips: Recipe[] = [
     id: 'muhammara-with-cucumber',
     title: 'Muhammara with cucumber',
     description:
-      "Aleppo's red pepper and walnut dip, sweet, sour and smoky under a scattering of pomegranate.",
+      'Aleppo’s red pepper and walnut dip, sweet, sour and smoky under a scattering of pomegranate.',
     category: 'snack',
     slots: ['snack'],
     prepMinutes: 10,
@@ -259,7 +259,7 @@ export const dips: Recipe[] = [
       { ingredientId: 'caraway-seed', amount: 0.5, unit: 'tsp' },
       { ingredientId: 'beet', amount: 1, unit: 'piece', preparation: 'peeled' },
       { ingredientId: 'sauerkraut', amount: 0.25, unit: 'cup' },
-      { ingredientId: 'water', amount: 2, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 0.25, unit: 'cup' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'black-pepper', amount: 2, unit: 'pinch' },
       { ingredientId: 'green-apple', amount: 2, unit: 'piece', preparation: 'cored' },

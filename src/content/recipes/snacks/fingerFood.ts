@@ -150,7 +150,7 @@ export const fingerFood: Recipe[] = [
     id: 'celery-with-miso-almond-butter',
     title: 'Celery with miso almond butter',
     description:
-      'A grown-up ants on a log, with a salty ginger filling and grapes in place of raisins.',
+      'Ants on a log for grown-ups, with a salty ginger filling and grapes in place of raisins.',
     category: 'snack',
     slots: ['snack'],
     prepMinutes: 5,
@@ -202,7 +202,7 @@ export const fingerFood: Recipe[] = [
     ingredients: [
       { ingredientId: 'avocado', amount: 0.25, unit: 'piece', preparation: 'ripe' },
       { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
-      { ingredientId: 'chilli-powder', amount: 0.25, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 0.25, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'corn-cob', amount: 1.5, unit: 'piece' },
       { ingredientId: 'spring-onion', amount: 1, unit: 'piece' },

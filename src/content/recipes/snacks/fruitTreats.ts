@@ -184,7 +184,7 @@ export const fruitTreats: Recipe[] = [
       'Little Bakewell-style tarts with a press-in almond crust and a filling of crushed berries.',
     category: 'snack',
     slots: ['snack'],
-    prepMinutes: 15,
+    prepMinutes: 20,
     servings: 2,
     equipmentIds: ['knife', 'food-processor'],
     tags: ['sweet', 'british', 'weekend'],

@@ -117,7 +117,7 @@ export const puddings: Recipe[] = [
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'lemon', amount: 0.5, unit: 'piece', preparation: 'zested and juiced' },
       { ingredientId: 'vanilla-extract', amount: 0.5, unit: 'tsp' },
-      { ingredientId: 'water', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 0.25, unit: 'cup' },
     ],
     advancePreparations: [
       {
@@ -138,7 +138,7 @@ export const puddings: Recipe[] = [
         ingredientIds: ['oat', 'date', 'salt'],
       },
       {
-        text: 'Drain the soaked cashews and blend them with the lemon zest and juice, vanilla, water and remaining syrup for 2 minutes, until perfectly smooth.',
+        text: 'Drain the soaked cashews and blend them with the lemon zest and juice, vanilla, water and remaining syrup for 2 minutes, scraping down the jug, until perfectly smooth.',
         ingredientIds: ['cashew', 'lemon', 'vanilla-extract', 'water'],
       },
       {
@@ -159,7 +159,7 @@ export const puddings: Recipe[] = [
     description: 'Frozen bananas whipped into ice cream with a ripple of salted sesame caramel.',
     category: 'snack',
     slots: ['snack'],
-    prepMinutes: 5,
+    prepMinutes: 7,
     servings: 2,
     equipmentIds: ['knife', 'blender'],
     tags: ['sweet', 'frozen', 'dessert'],
@@ -169,7 +169,7 @@ export const puddings: Recipe[] = [
       { ingredientId: 'maple-syrup', amount: 2, unit: 'tsp' },
       { ingredientId: 'salt', amount: 1, unit: 'pinch' },
       { ingredientId: 'vanilla-extract', amount: 0.5, unit: 'tsp' },
-      { ingredientId: 'water', amount: 3, unit: 'tbsp' },
+      { ingredientId: 'water', amount: 1 / 3, unit: 'cup' },
       { ingredientId: 'sesame-seed', amount: 2, unit: 'tsp' },
     ],
     advancePreparations: [

@@ -43,7 +43,7 @@ export const savouryNibbles: Recipe[] = [
         ingredientIds: [],
       },
     ],
-    storageNote: 'Keeps for 3 days in a sealed tub in the fridge.',
+    storageNote: 'Keeps for 2 days in a sealed tub in the fridge.',
     illustration: {
       form: 'balls',
       baseIngredientIds: ['sunflower-seed', 'parsley'],
@@ -114,7 +114,7 @@ export const savouryNibbles: Recipe[] = [
     ingredients: [
       { ingredientId: 'cauliflower', amount: 0.25, unit: 'piece' },
       { ingredientId: 'lime', amount: 0.5, unit: 'piece', preparation: 'juiced' },
-      { ingredientId: 'curry-powder', amount: 0.5, unit: 'tsp' },
+      { ingredientId: 'curry-powder', amount: 0.5, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'cayenne', amount: 1, unit: 'pinch' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },

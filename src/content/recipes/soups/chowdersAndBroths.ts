@@ -41,7 +41,7 @@ export const chowdersAndBroths: Recipe[] = [
         ],
       },
       {
-        text: 'Dice the red bell pepper as small as the kernels. Stir most of both into the chowder with the lime juice.',
+        text: 'Dice the red bell pepper as small as the kernels. Stir most of it into the chowder with the lime juice and most of the reserved kernels.',
         ingredientIds: ['red-bell-pepper', 'lime'],
       },
       {
@@ -78,7 +78,7 @@ export const chowdersAndBroths: Recipe[] = [
       { ingredientId: 'tomato', amount: 2, unit: 'piece' },
       { ingredientId: 'pumpkin-seed', amount: 3, unit: 'tbsp' },
       { ingredientId: 'garlic-clove', amount: 0.5, unit: 'piece' },
-      { ingredientId: 'chilli-powder', amount: 1, unit: 'tsp' },
+      { ingredientId: 'chilli-powder', amount: 1, unit: 'tsp', preparation: 'mild' },
       { ingredientId: 'oregano', amount: 0.5, unit: 'tsp' },
       { ingredientId: 'salt', amount: 0.125, unit: 'tsp' },
       { ingredientId: 'corn-cob', amount: 2, unit: 'piece' },
@@ -126,7 +126,7 @@ export const chowdersAndBroths: Recipe[] = [
     slots: ['lunch', 'dinner'],
     prepMinutes: 20,
     servings: 1,
-    equipmentIds: ['knife', 'peeler', 'strainer', 'blender'],
+    equipmentIds: ['knife', 'grater', 'peeler', 'strainer', 'blender'],
     tags: ['thai', 'spicy', 'noodles'],
     ingredients: [
       {
@@ -138,7 +138,7 @@ export const chowdersAndBroths: Recipe[] = [
       { ingredientId: 'ginger', amount: 2, unit: 'tsp', preparation: 'grated' },
       { ingredientId: 'red-chilli', amount: 0.5, unit: 'piece' },
       { ingredientId: 'turmeric', amount: 0.25, unit: 'tsp' },
-      { ingredientId: 'coconut-milk', amount: 0.25, unit: 'cup' },
+      { ingredientId: 'coconut-milk', amount: 0.25, unit: 'cup', preparation: 'full-fat' },
       { ingredientId: 'cashew', amount: 3, unit: 'tbsp' },
       { ingredientId: 'date', amount: 1, unit: 'piece', preparation: 'pitted' },
       { ingredientId: 'water', amount: 1, unit: 'cup' },
@@ -234,7 +234,7 @@ export const chowdersAndBroths: Recipe[] = [
     id: 'mushroom-and-thyme-soup',
     title: 'Mushroom and thyme soup',
     description:
-      'A woodsy cream of mushroom with marinated slices on top and buckwheat to give it bite.',
+      'An earthy cream of mushroom with marinated slices on top and buckwheat to give it bite.',
     category: 'soup',
     slots: ['lunch', 'dinner'],
     prepMinutes: 15,
@@ -242,7 +242,7 @@ export const chowdersAndBroths: Recipe[] = [
     equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['earthy', 'creamy', 'autumn'],
     ingredients: [
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       {
         ingredientId: 'mushroom',
         amount: 70,

@@ -104,7 +104,7 @@ export const gazpachos: Recipe[] = [
     id: 'ajo-blanco-with-grapes',
     title: 'Ajo blanco with grapes',
     description:
-      "Málaga's white almond and garlic soup, sharpened with vinegar and dotted with cold, sweet grapes.",
+      'Málaga’s white almond and garlic soup, sharpened with vinegar and dotted with cold, sweet grapes.',
     category: 'soup',
     slots: ['lunch', 'dinner'],
     prepMinutes: 10,
@@ -172,7 +172,7 @@ export const gazpachos: Recipe[] = [
         ingredientId: 'honeydew-melon',
         amount: 1 / 3,
         unit: 'piece',
-        preparation: 'peeled and deseeded',
+        preparation: 'scrubbed, peeled and deseeded',
       },
       { ingredientId: 'cucumber', amount: 0.5, unit: 'piece' },
       { ingredientId: 'green-bell-pepper', amount: 0.5, unit: 'piece', preparation: 'deseeded' },
@@ -227,7 +227,7 @@ export const gazpachos: Recipe[] = [
     equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['italian', 'creamy', 'comforting'],
     ingredients: [
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       {
         ingredientId: 'sun-dried-tomato',
         amount: 3,

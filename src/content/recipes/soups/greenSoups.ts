@@ -105,12 +105,12 @@ export const greenSoups: Recipe[] = [
       'Tiny diced vegetables and buckwheat in a fresh tomato broth, with a spoonful of Provençal basil paste to stir through.',
     category: 'soup',
     slots: ['lunch', 'dinner'],
-    prepMinutes: 15,
+    prepMinutes: 20,
     servings: 1,
     equipmentIds: ['knife', 'strainer', 'blender'],
     tags: ['french', 'herby', 'chunky'],
     ingredients: [
-      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup' },
+      { ingredientId: 'buckwheat', amount: 1 / 3, unit: 'cup', preparation: 'raw, not toasted' },
       { ingredientId: 'zucchini', amount: 0.5, unit: 'piece' },
       { ingredientId: 'carrot', amount: 1, unit: 'piece' },
       { ingredientId: 'asparagus', amount: 60, unit: 'g', preparation: 'tender' },
@@ -171,7 +171,7 @@ export const greenSoups: Recipe[] = [
     slots: ['lunch', 'dinner'],
     prepMinutes: 12,
     servings: 1,
-    equipmentIds: ['knife', 'blender'],
+    equipmentIds: ['knife', 'grater', 'blender'],
     tags: ['indian', 'spiced', 'creamy'],
     ingredients: [
       { ingredientId: 'cashew', amount: 0.25, unit: 'cup' },
@@ -219,7 +219,7 @@ export const greenSoups: Recipe[] = [
     id: 'cucumber-and-walnut-tarator',
     title: 'Cucumber and walnut tarator',
     description:
-      "Bulgaria's answer to a heatwave is thin, cold and garlicky, with grated cucumber in every spoonful.",
+      'Bulgaria’s answer to a heatwave is thin, cold and garlicky, with grated cucumber in every spoonful.',
     category: 'soup',
     slots: ['snack'],
     prepMinutes: 10,
