@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -16,6 +17,9 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** In a shorter window, the large mascot would push the actions out of view. */
+const MIN_LARGE_MASCOT_WINDOW_HEIGHT = 700;
+
 export function EmptyState({
   title,
   message,
@@ -23,12 +27,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const hasSmallMascot = isCompact || height / fontScale < MIN_LARGE_MASCOT_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <View style={!isCompact && styles.mascotDisc}>
-        <Mascot height={isCompact ? 84 : 132} leafCount={3} />
+    <View style={[styles.container, hasSmallMascot && styles.compact]}>
+      <View style={!hasSmallMascot && styles.mascotDisc}>
+        <Mascot height={hasSmallMascot ? 84 : 132} leafCount={3} />
       </View>
-      <View style={[styles.text, isCompact && styles.compactText]}>
+      <View style={[styles.text, isCompact && styles.compactText, isLargeText && styles.fullWidth]}>
         <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
           {title}
         </AppText>
@@ -38,7 +45,9 @@ export function EmptyState({
           </AppText>
         )}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, isLargeText && styles.fullWidth]}>{children}</View>
+      )}
     </View>
   );
 }
@@ -60,7 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.card,
   },
-  text: { gap: SPACING.xs, width: '100%', maxWidth: 264 },
+  text: { gap: SPACING.xs, width: '100%', maxWidth: 250 },
   compactText: { maxWidth: 300 },
   actions: { gap: SPACING.md, width: '100%', maxWidth: 270 },
+  fullWidth: { maxWidth: '100%' },
 }));

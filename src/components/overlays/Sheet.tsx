@@ -102,7 +102,12 @@ export function Sheet({
             onDismiss={dismissTopmostLayer}
             header={header}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {/* Focusable, so that a hardware keyboard can scroll content that has no control. */}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {isFullHeight && footer && <Divider />}
