@@ -7,7 +7,7 @@ import type { Model } from './model';
 import type { ModelPlanMeal } from './planModel';
 import type { ActionContext, Step } from './step';
 
-const FAILURE_PROBABILITY = 0.15;
+const FAILURE_PROBABILITY = 0.2;
 
 export interface StepResult {
   outcome: 'committed' | 'rejected' | 'failed';

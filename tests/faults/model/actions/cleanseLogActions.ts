@@ -112,6 +112,7 @@ function createDeleteWorkoutStep({ model, random }: ActionContext): Step | null 
     changes: { workouts: model.workouts.filter((workout) => workout !== entry) },
     createUndo: () => (undoContext) => ({
       write: (transaction) => upsertWorkoutEntry(transaction, entry),
+      // A restored workout counts as the most recently logged one.
       changes: { workouts: [...undoContext.model.workouts, entry] },
     }),
   };

@@ -106,5 +106,5 @@ export const KITCHEN_ACTIONS: ActionTable = {
   shopForPlan: [createShoppingStep, 3],
   setPreparation: [createPreparationStep, 3],
   setFavourite: [createFavouriteStep, 3],
-  cacheFruitFacts: [createFruitFactsStep, 1],
+  cacheFruitFacts: [createFruitFactsStep, 2],
 };

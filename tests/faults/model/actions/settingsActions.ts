@@ -94,6 +94,6 @@ export const SETTINGS_ACTIONS: ActionTable = {
   changeSettings: [createSettingsStep, 4],
   changeReminder: [createReminderStep, 2],
   eraseAllData: [createEraseStep, 1],
-  exportBackup: [createExportStep, 1],
-  restoreBackup: [createRestoreStep, 1],
+  exportBackup: [createExportStep, 3],
+  restoreBackup: [createRestoreStep, 4],
 };
