@@ -10,6 +10,7 @@ import { createBrowserFileTransfer } from './fakes/browserFileTransfer';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { createFakeFruitFacts } from './fakes/fakeFruitFacts';
 import { createFakeReminderScheduler } from './fakes/fakeReminderScheduler';
+import { addScenarioFailures } from './scenarioFailures';
 import { loadScenario, type ScenarioName } from './scenarios';
 import { addStatementMarks } from './statementMarks';
 
@@ -40,7 +41,7 @@ export function createDevServices(scenarioName: ScenarioName | null): Services {
       const now = deviceServices.clock.getCurrentTime();
       await loadScenario(await openDatabase(driver, getLocalDate(now)), scenarioName, now);
     }
-    return addStatementMarks(driver);
+    return addStatementMarks(addScenarioFailures(driver, scenarioName));
   }
 
   return {

@@ -21,6 +21,8 @@ const SCENARIOS = {
     updateSettings(transaction, { onboarded: true }, createDefaultSettings('metric')),
   /** Starts in three days. */
   planned: (context) => writeCleanse(context, -2),
+  /** Starts tomorrow. */
+  'eve-of-start': (context) => writeCleanse(context, 0),
   /** Nothing is logged. */
   'day-1': (context) => writeCleanse(context, 1),
   'day-9': writeDay9,
@@ -40,6 +42,12 @@ const SCENARIOS = {
   'slow-network': writeDay9,
   /** The browser preview also refuses the notification permission. */
   'notifications-denied': writeDay9,
+  /** The dev entry also makes every statement fail. */
+  'launch-failure': writeDay9,
+  /** The dev entry also makes reading the recipes fail. */
+  'read-failure': writeDay9,
+  /** The dev entry also makes every write fail. */
+  'write-failure': writeDay9,
 } satisfies Record<string, (context: ScenarioContext) => Promise<unknown>>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

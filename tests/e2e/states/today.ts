@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { dragByTouch, fillField, getControl, tapButton } from '../support/preview';
+import { dragByTouch, fillField, getControl, tapButton, tapTab } from '../support/preview';
 import type { ScreenState } from '../support/screenState';
 
 const LONGEST_MEAL_TEXT =
@@ -9,6 +9,13 @@ const LONGEST_MEAL_TEXT =
 async function typeMeal(page: Page, text: string): Promise<void> {
   await tapButton(page, 'Log something else');
   await fillField(page, 'Search recipes or type your own', text);
+}
+
+function waitForWriteError(page: Page): Promise<void> {
+  return page
+    .getByText(/^That could not be saved/)
+    .first()
+    .waitFor();
 }
 
 export const TODAY_STATES: ScreenState[] = [
@@ -29,6 +36,7 @@ export const TODAY_STATES: ScreenState[] = [
     reach: (page) => tapButton(page, 'Choose a start date'),
   },
   { name: 'today-countdown', scenario: 'planned' },
+  { name: 'today-eve-of-start', scenario: 'eve-of-start' },
   { name: 'today-day-1', scenario: 'day-1' },
   { name: 'today-day-9', scenario: 'day-9' },
   { name: 'today-day-28', scenario: 'day-28' },
@@ -102,6 +110,32 @@ export const TODAY_STATES: ScreenState[] = [
       await tapButton(page, 'Log weight');
       await fillField(page, 'Weight', '69,2');
       await tapButton(page, 'Save weight');
+    },
+  },
+  { name: 'error-launch', scenario: 'launch-failure' },
+  {
+    name: 'error-read',
+    scenario: 'read-failure',
+    async reach(page) {
+      await tapTab(page, 'Recipes');
+      await getControl(page, 'button', 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'error-write-snackbar',
+    scenario: 'write-failure',
+    async reach(page) {
+      await tapButton(page, /^\+1 glass/);
+      await waitForWriteError(page);
+    },
+  },
+  {
+    name: 'error-write-sheet',
+    scenario: 'write-failure',
+    async reach(page) {
+      await tapButton(page, 'Add workout');
+      await tapButton(page, 'Save workout');
+      await waitForWriteError(page);
     },
   },
 ];
