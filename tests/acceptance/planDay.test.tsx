@@ -125,7 +125,7 @@ describe('adding a recipe to the plan', () => {
   it('explains and refuses a recipe with an excluded allergen', async () => {
     await openOnDay9('/(recipes)/recipe/sesame-cucumber-noodles', { allergens: ['sesame'] });
     await pressButton('Add to plan');
-    expect(screen.getByText('It contains sesame.')).toBeVisible();
+    expect(screen.getByText('Contains sesame, which you avoid.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Add to day/ })).toBeNull();
   });
 });

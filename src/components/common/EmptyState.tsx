@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/tokens';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -17,9 +18,6 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** In a shorter window, the large mascot would push the actions out of view. */
-const MIN_LARGE_MASCOT_WINDOW_HEIGHT = 700;
-
 export function EmptyState({
   title,
   message,
@@ -27,8 +25,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const hasSmallMascot = isCompact || height / fontScale < MIN_LARGE_MASCOT_WINDOW_HEIGHT;
+  const hasSmallMascot = useIsShortWindow() || isCompact;
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.container, hasSmallMascot && styles.compact]}>

@@ -7,6 +7,7 @@ import { stepWorkoutMinutes, WORKOUT_TYPES } from '@/domain/workout';
 import { useWorkoutForm, type WorkoutFormOptions } from '@/hooks/forms/useWorkoutForm';
 import { useDeleteWorkout } from '@/hooks/queries/useWorkouts';
 import { useCleanseDayLabel } from '@/hooks/useCleanseDayLabel';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useSheet } from '@/hooks/useSheet';
 
 import { Button } from '../common/Button';
@@ -25,6 +26,8 @@ interface WorkoutSheetProps extends WorkoutFormOptions {
 export function WorkoutSheet({ onClose, ...options }: WorkoutSheetProps): ReactElement {
   const { cleanse, date, entry } = options;
   const sheet = useSheet(onClose);
+  // Without their icons, three chips still fit a row.
+  const isNarrow = useIsNarrowWindow();
   const deleteWorkout = useDeleteWorkout();
   const { control, isDirty, submit } = useWorkoutForm(options, sheet.close);
 
@@ -54,7 +57,7 @@ export function WorkoutSheet({ onClose, ...options }: WorkoutSheetProps): ReactE
               <Chip
                 key={type}
                 role="radio"
-                icon={WORKOUT_ICONS[type]}
+                icon={isNarrow ? undefined : WORKOUT_ICONS[type]}
                 label={WORKOUT_TYPE_LABELS[type]}
                 isSelected={type === field.value}
                 isStretched

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import { SPACING } from '@/constants/tokens';
 import { MEAL_SLOTS } from '@/domain/mealSlot';
 import type { PlannedMeal } from '@/domain/plannedMeal';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from '../common/AppText';
 import { RecipeThumbnail } from '../common/RecipeThumbnail';
@@ -14,13 +15,11 @@ interface DayMealTilesProps {
   meals: PlannedMeal[];
 }
 
-/** In a narrower window, a long word would break across the two lines of a tile's caption. */
-const MIN_TWO_LINE_WIDTH = 370;
-
 /** One tile a slot. A slot's second recipe, and every recipe in large text, is a line below. */
 export function DayMealTiles({ meals }: DayMealTilesProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { width, fontScale } = useWindowDimensions();
+  // In a narrow window, a long word would break across the two lines of a tile's caption.
+  const captionLineCount = useIsNarrowWindow() ? 1 : 2;
   const tileMeals = isLargeText
     ? []
     : MEAL_SLOTS.flatMap((slot) => meals.find((meal) => meal.slot === slot) ?? []);
@@ -33,11 +32,7 @@ export function DayMealTiles({ meals }: DayMealTilesProps): ReactElement {
           {tileMeals.map(({ position, recipe }) => (
             <View key={position} style={styles.tile}>
               <RecipeThumbnail recipeId={recipe?.id ?? null} size="100%" />
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={width / fontScale < MIN_TWO_LINE_WIDTH ? 1 : 2}
-              >
+              <AppText variant="caption" color="textSecondary" numberOfLines={captionLineCount}>
                 {recipe?.title ?? PLAN_STRINGS.nothingFits}
               </AppText>
             </View>

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ROUTES } from '@/constants/routes';
-import { ALLERGEN_LABELS, EQUIPMENT_LABELS } from '@/constants/strings/common';
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import { getRecipeConflicts, type FoodPreferences } from '@/domain/foodPreferences';
-import { getIngredient, type IngredientsById } from '@/domain/ingredient';
+import type { IngredientsById } from '@/domain/ingredient';
 import type { StoredRecipe } from '@/domain/recipeSummary';
 import { useSheet } from '@/hooks/useSheet';
 
@@ -14,6 +13,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../overlays/Sheet';
+import { describeConflicts } from '../recipes/describeConflicts';
 
 interface UnplannableRecipeSheetProps {
   /** Conflicts with `preferences`, or else is retired. */
@@ -33,16 +33,7 @@ export function UnplannableRecipeSheet({
 }: UnplannableRecipeSheetProps): ReactElement {
   const sheet = useSheet(onClose);
   const conflicts = getRecipeConflicts(recipe, preferences, ingredientsById);
-  const allergenNames = conflicts.allergens.map((allergen) => ALLERGEN_LABELS[allergen]);
-  const dislikedNames = conflicts.dislikedIngredientIds.map(
-    (ingredientId) => getIngredient(ingredientsById, ingredientId).pluralName,
-  );
-  const equipmentNames = conflicts.missingEquipmentIds.map((id) => EQUIPMENT_LABELS[id]);
-  const reasons = [
-    allergenNames.length > 0 && STRINGS.allergens(allergenNames),
-    dislikedNames.length > 0 && STRINGS.dislikes(dislikedNames),
-    equipmentNames.length > 0 && STRINGS.equipment(equipmentNames),
-  ].filter(Boolean);
+  const reasons = describeConflicts(conflicts, ingredientsById);
   const hasConflict = reasons.length > 0;
 
   async function openPreferences(): Promise<void> {

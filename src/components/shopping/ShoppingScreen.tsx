@@ -36,7 +36,7 @@ export function ShoppingScreen({ weekNumber }: ShoppingScreenProps): ReactElemen
       subtitle={preview && SHOPPING_STRINGS.household(preview.householdSize)}
     >
       <IconButton
-        icon="options"
+        icon="options-outline"
         label={SHOPPING_STRINGS.preferences}
         onPress={() => router.navigate(ROUTES.foodPreferences)}
       />

@@ -11,11 +11,11 @@ import { useCurrentDate } from '@/store/calendarStore';
 
 import { Button } from '../common/Button';
 import { LinkRow } from '../common/LinkRow';
-import { Mascot } from '../common/Mascot';
 import { RowGroup } from '../common/RowGroup';
 import { PreferencesPromptCard } from '../preferences/PreferencesPromptCard';
 import { PrepareTonightCard } from '../preparation/PrepareTonightCard';
 import { HeroCard } from './HeroCard';
+import { HeroMascot } from './HeroMascot';
 import { PlanLinkRow } from './PlanLinkRow';
 
 interface CountdownViewProps {
@@ -30,7 +30,7 @@ export function CountdownView({ cleanse }: CountdownViewProps): ReactElement {
   return (
     <>
       <HeroCard
-        illustration={<Mascot height={140} leafCount={1} />}
+        illustration={<HeroMascot />}
         title={STRINGS.title(remainingDayCount)}
         message={STRINGS.message(formatDate(cleanse.startDate, 'weekdayDayMonth'))}
       >

@@ -7,9 +7,9 @@ import { LINKED_ARTICLE_IDS } from '@/domain/article';
 
 import { Button } from '../common/Button';
 import { LinkRow } from '../common/LinkRow';
-import { Mascot } from '../common/Mascot';
 import { RowGroup } from '../common/RowGroup';
 import { HeroCard } from './HeroCard';
+import { HeroMascot } from './HeroMascot';
 import { PlanLinkRow } from './PlanLinkRow';
 
 interface NotStartedViewProps {
@@ -23,7 +23,7 @@ export function NotStartedView({ isAfterAbandon, onStart }: NotStartedViewProps)
   return (
     <>
       <HeroCard
-        illustration={<Mascot height={140} leafCount={1} />}
+        illustration={<HeroMascot />}
         title={STRINGS.title}
         message={isAfterAbandon ? STRINGS.afterAbandon : STRINGS.message}
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorToken } from '@/constants/tokens';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -22,12 +23,13 @@ interface QuickLogCardProps {
 /** One figure of the day, with the button that logs it. */
 export function QuickLogCard(props: QuickLogCardProps): ReactElement {
   const { icon, color, label, value, unit } = props;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card style={styles.card}>
       <View accessible role="group" aria-label={`${label}: ${value} ${unit}`} style={styles.text}>
         <View style={styles.label}>
-          <Icon name={icon} size={14} color={color} />
-          <AppText variant="footnote" color="textTertiary">
+          {!isNarrow && <Icon name={icon} size={14} color={color} />}
+          <AppText variant="footnote" color={isNarrow ? color : 'textTertiary'}>
             {label}
           </AppText>
         </View>

@@ -8,6 +8,7 @@ import { getWaterVolume, needsWaterCaution } from '@/domain/water';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useChangeWater, useWaterGlasses } from '@/hooks/queries/useWater';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -29,6 +30,7 @@ export function WaterCard({ date }: WaterCardProps): ReactElement {
   const { haptics } = useServices();
   const { formatInteger } = useRegionFormat();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const goalGlasses = useAppSettingsStore((settings) => settings.waterGoalGlasses);
   const glassCount = useWaterGlasses(date) ?? 0;
   const changeWater = useChangeWater();
@@ -74,7 +76,7 @@ export function WaterCard({ date }: WaterCardProps): ReactElement {
           onPress={() => addGlasses(1)}
           style={[styles.button, styles.addButton]}
         >
-          <AppText variant="label" color="onTint" isCentered>
+          <AppText variant={isNarrow ? 'smallLabel' : 'label'} color="onTint" isCentered>
             {STRINGS.add}
           </AppText>
         </Touchable>

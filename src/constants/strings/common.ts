@@ -32,7 +32,7 @@ export const COMMON_STRINGS = {
   writeFailed: 'That could not be saved, so nothing has changed. Please try again.',
   discard: {
     title: 'Discard your changes?',
-    message: 'What you have entered here has not been saved.',
+    message: 'What you entered is not saved yet.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
   },
@@ -50,7 +50,7 @@ export const COMMON_STRINGS = {
   },
   notFound: {
     title: 'There is nothing here',
-    message: 'That link does not lead to anything in Upbeet.',
+    message: 'That link does not lead anywhere.',
     action: 'Go back',
   },
 };

@@ -1,7 +1,7 @@
 import { CLEANSE_DAY_COUNT, MAX_START_DAYS_AHEAD, type StartDateError } from '@/domain/cleanse';
 
 export const ONBOARDING_STRINGS = {
-  tagline: `${CLEANSE_DAY_COUNT} days of real raw meals, planned for you.\nNo fasting, no pills.`,
+  tagline: `${CLEANSE_DAY_COUNT} days of real raw meals, planned\u00a0for\u00a0you.\nNo fasting, no pills.`,
   startDate: 'Start date',
   startingWeight: 'Starting weight',
   optional: 'Optional',

@@ -16,7 +16,7 @@ export const TODAY_STRINGS = {
     message: 'Four weeks of filling raw meals, with a guide for each day and a list to shop from.',
     afterAbandon: 'Everything you logged is kept in Progress. Begin again whenever it suits you.',
     action: 'Choose a start date',
-    suitabilityHint: 'Who should not start, and who should ask first',
+    suitabilityHint: 'Who should skip it, or ask a doctor',
   },
   countdown: {
     title: (dayCount: number) =>
