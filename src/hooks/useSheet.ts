@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { DURATIONS_MS } from '@/constants/tokens';
 
@@ -16,6 +17,8 @@ export function useSheet(onClose: () => void): SheetController {
   const [isClosing, setIsClosing] = useState(false);
 
   async function close(): Promise<void> {
+    // Android hides the keyboard through the field's window, which is gone after the unmount.
+    Keyboard.dismiss();
     setIsClosing(true);
     await new Promise((resolve) => setTimeout(resolve, DURATIONS_MS.short));
     onClose();

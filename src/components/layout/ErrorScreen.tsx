@@ -21,7 +21,7 @@ export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps): Reac
   useAnnouncement(title);
   return (
     <PageBackground>
-      <ScrollContent style={{ marginTop: insets.top }}>
+      <ScrollContent style={{ marginTop: insets.top, marginBottom: insets.bottom }}>
         <EmptyState title={title} message={message}>
           <Button label={COMMON_STRINGS.tryAgain} onPress={onRetry} />
         </EmptyState>

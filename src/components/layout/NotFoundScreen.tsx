@@ -12,7 +12,7 @@ import { ScrollContent } from './ScrollContent';
 export function NotFoundScreen(): ReactElement {
   const { title, message, action } = COMMON_STRINGS.notFound;
   return (
-    <Screen header={<BackHeader />}>
+    <Screen hasBottomInset header={<BackHeader />}>
       <ScrollContent>
         <EmptyState title={title} message={message}>
           <Button label={action} onPress={goBack} />

@@ -35,7 +35,12 @@ export function Screen({
   };
   return (
     <PageBackground>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset.
+        keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
+        style={styles.fill}
+      >
         <View style={[styles.fill, safeAreaPadding]}>
           {header && <View style={[pageStyles.column, styles.header]}>{header}</View>}
           <View style={styles.fill}>

@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { PAGE_PADDING, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, PAGE_PADDING, SPACING } from '@/constants/tokens';
+import { useKeyboardScrollRef } from '@/hooks/useKeyboardScrollRef';
 import type { SheetController } from '@/hooks/useSheet';
 import {
   cancelDialog,
@@ -32,10 +34,13 @@ interface SheetProps {
   headerActions?: ReactNode;
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
-  /** Called once the native modal is on screen, which is when a field can take focus. */
+  /** Called once a field in the sheet can take focus and open the keyboard. */
   onShow?: () => void;
   children: ReactNode;
 }
+
+/** Android reports a modal as shown before its window has focus, and would open no keyboard. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? DURATIONS_MS.long : 0;
 
 export function Sheet({
   controller,
@@ -48,7 +53,13 @@ export function Sheet({
   onShow,
   children,
 }: SheetProps): ReactElement {
+  const scrollViewRef = useKeyboardScrollRef();
+  const bottomInset = useSafeAreaInsets().bottom;
+
   useEffect(() => registerOpenSheet(), []);
+
+  // KeyboardAvoidingView does not account for a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function confirmAndClose(): Promise<void> {
     const discardOptions = { ...COMMON_STRINGS.discard, isDestructive: true };
@@ -89,10 +100,14 @@ export function Sheet({
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
         onRequestClose: dismissTopmostLayer,
-        onShow,
+        onShow: onShow && (() => setTimeout(onShow, FOCUS_DELAY_MS)),
       }}
-      // The library's Android default, 'height', makes the keyboard open and close in a loop.
-      customAvoidingViewProps={{ behavior: 'padding' }}
+      customAvoidingViewProps={{
+        // The library's Android default, 'height', makes the keyboard open and close in a loop.
+        behavior: 'padding',
+        // The keyboard covers the bottom inset, so the panel's padding for it extends behind it.
+        keyboardVerticalOffset: Math.min(SPACING.md - bottomInset, 0),
+      }}
     >
       <GestureHandlerRootView>
         <DialogHost isInSheet>
@@ -104,6 +119,7 @@ export function Sheet({
           >
             {/* Focusable, so that a hardware keyboard can scroll content that has no control. */}
             <ScrollView
+              ref={scrollViewRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
