@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 import type { NumberRange } from '@/domain/numbers';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,6 +26,7 @@ export function Stepper({
   increaseLabel,
   onChange,
 }: StepperProps): ReactElement {
+  useChangeAnnouncement(valueLabel);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -33,7 +35,7 @@ export function Stepper({
         isDisabled={value <= range.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="label" isCentered isTabular aria-live="polite" style={styles.value}>
+      <AppText variant="label" isCentered isTabular style={styles.value}>
         {valueLabel}
       </AppText>
       <IconButton

@@ -1,12 +1,16 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type AccessibilityProps } from 'react-native';
 
 import { TABS } from '@/constants/tabs';
 import { SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { TabButton } from './TabButton';
+
+/** iOS has no trait for `tablist` or `tab`. VoiceOver names the children of a `tabbar` as tabs. */
+const ROLE_PROPS: AccessibilityProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -20,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <View {...ROLE_PROPS} style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, title, icon, selectedIcon }) => (
         <TabButton
           key={routeName}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
 import { RADII, SPACING } from '@/constants/tokens';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
@@ -18,10 +19,12 @@ const MIN_VARIED_RECIPE_COUNT = 28;
 export function RecipeFitMeter({ fitCount, recipeCount }: RecipeFitMeterProps): ReactElement {
   const styles = useStyles();
   const hasFewRecipes = fitCount < MIN_VARIED_RECIPE_COUNT;
+  const fitText = FOOD_PREFERENCES_STRINGS.fitCount(fitCount, recipeCount);
+  useChangeAnnouncement(fitText);
   return (
-    <View aria-live="polite" style={styles.meter}>
+    <View style={styles.meter}>
       <AppText variant="label" isTabular>
-        {FOOD_PREFERENCES_STRINGS.fitCount(fitCount, recipeCount)}
+        {fitText}
       </AppText>
       <View style={styles.track}>
         <View
