@@ -4,12 +4,13 @@ import { AppState } from 'react-native';
 
 import { getLocalDate, getMillisecondsUntilNextDate } from '@/domain/localDate';
 import { setCurrentDate, useCalendarStore } from '@/store/calendarStore';
+import { useOverlayStore } from '@/store/overlayStore';
 
 import { loadCurrentDate } from './queries/loadAppState';
 import { useDatabase } from './useDatabase';
 import { useServices } from './useServices';
 
-/** Recomputes the current date on foreground and at midnight. */
+/** Recomputes the current date on foreground and at midnight. A new timezone needs a reload. */
 export function useCurrentDateUpdates(): void {
   const services = useServices();
   const database = useDatabase();
@@ -37,7 +38,14 @@ export function useCurrentDateUpdates(): void {
 
     updateCurrentDate();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') updateCurrentDate();
+      if (appState !== 'active') return;
+      // A reload would discard the input of an open sheet, so it waits for a later foreground.
+      const isSheetOpen = useOverlayStore.getState().openSheetCount > 0;
+      if (!isSheetOpen && services.jsRuntime.isTimeZoneStale()) {
+        services.jsRuntime.reloadApp().catch(services.logError);
+      } else {
+        updateCurrentDate();
+      }
     });
     return () => {
       clearTimeout(midnightTimer);

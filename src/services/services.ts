@@ -5,6 +5,7 @@ import type { DateTimePicker } from './dateTimePicker';
 import type { FileTransfer } from './fileTransfer';
 import type { FruitFacts } from './fruitFacts';
 import type { Haptics } from './haptics';
+import type { JsRuntime } from './jsRuntime';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SqliteDriver } from './sqliteDriver';
 
@@ -12,6 +13,7 @@ import type { SqliteDriver } from './sqliteDriver';
 export interface Services {
   openSqliteDriver: () => Promise<SqliteDriver>;
   clock: Clock;
+  jsRuntime: JsRuntime;
   region: Region;
   haptics: Haptics;
   dateTimePicker: DateTimePicker;

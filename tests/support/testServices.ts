@@ -12,6 +12,7 @@ export function createTestServices(driver: SqliteDriver, clock: Services['clock'
   return {
     openSqliteDriver: () => Promise.resolve(driver),
     clock,
+    jsRuntime: { isTimeZoneStale: () => false, reloadApp: jest.fn(() => Promise.resolve()) },
     region: { localeTag: 'en-GB', uses24HourClock: true, unitSystem: 'metric' },
     haptics: { playEffect: jest.fn() },
     dateTimePicker: fakeDateTimePicker,

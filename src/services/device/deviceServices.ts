@@ -6,6 +6,7 @@ import { deviceClock } from './deviceClock';
 import { deviceDateTimePicker } from './deviceDateTimePicker';
 import { createDeviceFileTransfer } from './deviceFileTransfer';
 import { createDeviceHaptics } from './deviceHaptics';
+import { createDeviceJsRuntime } from './deviceJsRuntime';
 import { getDeviceRegion } from './deviceRegion';
 import { createDeviceReminderScheduler } from './deviceReminderScheduler';
 import { openDeviceSqliteDriver } from './deviceSqliteDriver';
@@ -23,6 +24,7 @@ export function createDeviceServices(databaseFileName: string): Services {
   return {
     openSqliteDriver: () => openDeviceSqliteDriver(databaseFileName),
     clock: deviceClock,
+    jsRuntime: createDeviceJsRuntime(),
     region: getDeviceRegion(),
     haptics: createDeviceHaptics(logError),
     dateTimePicker: deviceDateTimePicker,
