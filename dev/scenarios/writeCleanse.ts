@@ -14,6 +14,9 @@ import type { WorkoutEntry } from '@/domain/workout';
 import type { ScenarioContext } from './scenarioContext';
 import { writeCheckIns } from './writeCheckIns';
 
+export const STARTING_WEIGHT_KG = 70.6;
+export const DAILY_WEIGHT_LOSS_KG = 0.1;
+
 const MEAL_TIMES = { breakfast: '07:40', lunch: '12:30', snack: '16:10', dinner: '19:00' };
 const DAILY_GLASSES = [8, 7, 9, 8, 6, 8, 7];
 const WEIGHT_OFFSETS_KG = [0, -0.1, 0.2, -0.2, -0.3, 0.1, -0.2];
@@ -59,6 +62,7 @@ async function writeDayLog(
   context: ScenarioContext,
   cleanse: Cleanse,
   dayNumber: number,
+  startingWeightKg: number,
 ): Promise<void> {
   const { transaction, currentDate, createId } = context;
   const date = getCleanseDayDate(cleanse.startDate, dayNumber);
@@ -85,7 +89,10 @@ async function writeDayLog(
     await upsertWorkoutEntry(transaction, entry);
   }
 
-  const weightKg = 70.6 - 0.1 * (dayNumber - 1) + (WEIGHT_OFFSETS_KG[weekdayIndex] ?? 0);
+  const weightKg =
+    startingWeightKg -
+    DAILY_WEIGHT_LOSS_KG * (dayNumber - 1) +
+    (WEIGHT_OFFSETS_KG[weekdayIndex] ?? 0);
   await writeWeight(context, date, weightKg);
 }
 
@@ -94,10 +101,11 @@ export async function writeLoggedCleanse(
   context: ScenarioContext,
   currentDayNumber: number,
   loggedDayCount: number,
+  startingWeightKg = STARTING_WEIGHT_KG,
 ): Promise<Cleanse> {
   const cleanse = await writeCleanse(context, currentDayNumber);
   for (const dayNumber of createIntegerSequence(1, loggedDayCount)) {
-    await writeDayLog(context, cleanse, dayNumber);
+    await writeDayLog(context, cleanse, dayNumber, startingWeightKg);
   }
   await writeCheckIns(context, cleanse, loggedDayCount);
   return cleanse;
