@@ -13,7 +13,7 @@ export function EraseRow(): ReactElement {
       <ListRow
         title={BACKUP_STRINGS.erase.action}
         titleColor="error"
-        leading={<IconTile icon="trash-outline" color="error" />}
+        leading={<IconTile icon="trash" color="error" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <EraseSheet onClose={() => setIsSheetOpen(false)} />}

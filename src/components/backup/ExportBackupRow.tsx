@@ -25,7 +25,7 @@ export function ExportBackupRow({ title }: ExportBackupRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon="share-outline" />}
+      leading={<IconTile icon="share" />}
       onPress={exportBackup}
     />
   );

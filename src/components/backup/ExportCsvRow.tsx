@@ -13,7 +13,7 @@ export function ExportCsvRow(): ReactElement {
     <ListRow
       title={BACKUP_STRINGS.exportCsv}
       subtitle={BACKUP_STRINGS.exportCsvHint}
-      leading={<IconTile icon="grid-outline" color="success" />}
+      leading={<IconTile icon="grid" color="success" />}
       onPress={exportCsv}
     />
   );

@@ -24,7 +24,7 @@ export function RestoreBackupRow(): ReactElement {
       <ListRow
         title={action}
         subtitle={isPending ? checking : hint}
-        leading={<IconTile icon="download-outline" color="water" />}
+        leading={<IconTile icon="download" color="water" />}
         onPress={pickBackup}
       />
       {preview && (

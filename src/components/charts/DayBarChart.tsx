@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { ColorToken } from '@/constants/tokens';
+import { CLEANSE_DAY_COUNT } from '@/domain/cleanse';
+import { createIntegerSequence } from '@/domain/numbers';
 import { useCardWidth } from '@/hooks/useCardWidth';
 import { useThemeColors } from '@/hooks/useTheme';
 
@@ -21,7 +23,7 @@ const CHART_HEIGHT = 104;
 const BAR_WIDTH_RATIO = 0.62;
 const MAX_CORNER_RADIUS = 3;
 
-/** A bar for each day of a cleanse, all in one path. It fills the width of a card. */
+/** A bar for each day of a cleanse, over a full-height track. It fills the width of a card. */
 export function DayBarChart({ bars, minAxisValue, color, label }: DayBarChartProps): ReactElement {
   const colors = useThemeColors();
   const area = createPlotArea(useCardWidth().innerWidth, CHART_HEIGHT);
@@ -29,15 +31,20 @@ export function DayBarChart({ bars, minAxisValue, color, label }: DayBarChartPro
   const barWidth = (area.getX(getDayFraction(2)) - area.getX(0)) * BAR_WIDTH_RATIO;
   const radius = Math.min(barWidth / 2, MAX_CORNER_RADIUS);
 
+  function createBarPath(dayNumber: number, heightFraction: number): string {
+    const left = area.getX(getDayFraction(dayNumber)) - barWidth / 2;
+    const bottom = area.getY(0);
+    const cornerY = Math.min(area.getY(heightFraction) + radius, bottom);
+    const roundedTop = `q0 ${-radius} ${radius} ${-radius}h${barWidth - 2 * radius}q${radius} 0 ${radius} ${radius}`;
+    return `M${left} ${bottom}V${cornerY}${roundedTop}V${bottom}Z`;
+  }
+
+  const trackPaths = createIntegerSequence(1, CLEANSE_DAY_COUNT).map((dayNumber) =>
+    createBarPath(dayNumber, 1),
+  );
   const barPaths = bars
     .filter(({ value }) => value > 0)
-    .map(({ dayNumber, value }) => {
-      const left = area.getX(getDayFraction(dayNumber)) - barWidth / 2;
-      const bottom = area.getY(0);
-      const cornerY = Math.min(area.getY(value / axisValue) + radius, bottom);
-      const roundedTop = `q0 ${-radius} ${radius} ${-radius}h${barWidth - 2 * radius}q${radius} 0 ${radius} ${radius}`;
-      return `M${left} ${bottom}V${cornerY}${roundedTop}V${bottom}Z`;
-    });
+    .map(({ dayNumber, value }) => createBarPath(dayNumber, value / axisValue));
 
   return (
     <ChartFrame
@@ -49,6 +56,7 @@ export function DayBarChart({ bars, minAxisValue, color, label }: DayBarChartPro
       ]}
       label={label}
     >
+      <Path d={trackPaths.join('')} fill={colors.control} />
       <Path d={barPaths.join('')} fill={colors[color]} />
     </ChartFrame>
   );

@@ -58,10 +58,14 @@ export function createWeightPlot(
     y: area.getY(0),
   }));
   const dots = weights.length <= MAX_DOT_COUNT ? weights : [];
+  const tickDecimalCount = axis.ticks.every(Number.isInteger) ? 0 : 1;
 
   return {
     area,
-    yLabels: axis.ticks.map((tick) => ({ text: String(tick), fraction: getYFraction(tick) })),
+    yLabels: axis.ticks.map((tick) => ({
+      text: tick.toFixed(tickDecimalCount),
+      fraction: getYFraction(tick),
+    })),
     linePath: createLinePath(line),
     dotsPath: dots.map((dot) => createArcPath(dot, DOT_RADIUS)).join(''),
     trendPath: hasTrend ? createLinePath(trend) : '',

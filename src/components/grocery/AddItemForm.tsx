@@ -16,10 +16,12 @@ import { TextField } from '../common/TextField';
 import { AddItemStatus } from './AddItemStatus';
 
 const QUANTITY_FIELD_WIDTH = 98;
+/** In a narrower window, the name field would show fewer than 12 characters. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 
 export function AddItemForm(): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_SINGLE_ROW_WINDOW_WIDTH;
   const nameInputRef = useRef<TextInput>(null);
   const [lastChange, setLastChange] = useState<GroceryChange | null>(null);
   const addItem = useAddManualGroceryItem(setLastChange);
@@ -51,7 +53,7 @@ export function AddItemForm(): ReactElement {
 
   return (
     <View style={styles.form}>
-      <View style={[styles.fields, isLargeText && styles.wrapped]}>
+      <View style={[styles.fields, isStacked && styles.wrapped]}>
         <TextField
           {...sharedFieldProps}
           ref={nameInputRef}
@@ -68,7 +70,7 @@ export function AddItemForm(): ReactElement {
             setLastChange(null);
             if (!hasText) form.clearErrors();
           }}
-          style={isLargeText ? styles.fullWidth : styles.flexible}
+          style={isStacked ? styles.fullWidth : styles.flexible}
         />
         {hasText && (
           <>
@@ -84,7 +86,7 @@ export function AddItemForm(): ReactElement {
                 form.clearErrors('quantity');
                 quantity.field.onChange(text);
               }}
-              style={isLargeText ? styles.flexible : { width: QUANTITY_FIELD_WIDTH * fontScale }}
+              style={isStacked ? styles.flexible : { width: QUANTITY_FIELD_WIDTH * fontScale }}
             />
             <Button
               label={GROCERY_STRINGS.add}

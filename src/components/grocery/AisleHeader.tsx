@@ -16,7 +16,7 @@ interface AisleHeaderProps {
 
 const AISLE_ICONS: Record<Aisle, { name: IconName; color: ColorToken }> = {
   produce: { name: 'leaf', color: 'success' },
-  nuts_seeds: { name: 'egg', color: 'workout' },
+  nuts_seeds: { name: 'ellipse', color: 'workout' },
   pantry: { name: 'file-tray-stacked', color: 'water' },
   other: { name: 'bag-handle', color: 'accent' },
 };

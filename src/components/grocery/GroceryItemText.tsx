@@ -28,52 +28,52 @@ export function GroceryItemText({ item, total, sourceTitles }: GroceryItemTextPr
   const isLargeText = useIsLargeText();
   const color = item.checked ? 'textTertiary' : 'text';
   const listedTitles = sourceTitles.slice(0, MAX_LISTED_SOURCE_COUNT);
-  const amount = total ?? item.quantity;
 
-  // A long quantity goes on a line of its own, where it has the full width.
-  const isAmountStacked = isLargeText || isLongQuantity(amount);
-  const isDetailStacked = isLargeText || isLongQuantity(item.quantity);
+  // A long quantity goes below the name, where it has the full width.
+  const isStacked = isLargeText || isLongQuantity(total ?? item.quantity);
+  const isSumStacked = isStacked || isLongQuantity(item.quantity);
+  const amount = item.quantity !== null && (
+    <AppText
+      variant="label"
+      color={isStacked && !item.checked ? 'accent' : color}
+      style={!isStacked && styles.sideText}
+    >
+      {total ?? item.quantity}
+    </AppText>
+  );
+  const sum = total !== null && (
+    <AppText variant="footnote" color="textTertiary" style={!isSumStacked && styles.sideText}>
+      {item.quantity}
+    </AppText>
+  );
   return (
-    <View style={styles.text}>
-      <View style={!isAmountStacked && styles.line}>
-        <AppText
-          variant="label"
-          color={color}
-          style={[!isAmountStacked && styles.start, item.checked && styles.checked]}
-        >
+    <View style={styles.columns}>
+      <View style={styles.main}>
+        <AppText variant="label" color={color} style={item.checked && styles.checked}>
           {item.name}
         </AppText>
-        {amount !== null && (
-          <AppText
-            variant="label"
-            color={isAmountStacked && !item.checked ? 'accent' : color}
-            style={!isAmountStacked && styles.end}
-          >
-            {amount}
-          </AppText>
-        )}
-      </View>
-      <View style={isDetailStacked ? styles.reversed : styles.line}>
+        {isStacked && amount}
+        {isSumStacked && sum}
         {listedTitles.length > 0 && (
-          <AppText variant="footnote" color="textTertiary" style={!isDetailStacked && styles.start}>
+          <AppText variant="footnote" color="textTertiary" numberOfLines={2}>
             {GROCERY_STRINGS.sources(listedTitles, sourceTitles.length - listedTitles.length)}
           </AppText>
         )}
-        {total !== null && (
-          <AppText variant="footnote" color="textTertiary" style={!isDetailStacked && styles.end}>
-            {item.quantity}
-          </AppText>
-        )}
       </View>
+      {!isStacked && amount && (
+        <View style={styles.side}>
+          {amount}
+          {!isSumStacked && sum}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 1 },
+  columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  main: { flex: 1, gap: 1 },
+  side: { maxWidth: '40%', gap: 1 },
+  sideText: { textAlign: 'right' },
   checked: { textDecorationLine: 'line-through' },
-  reversed: { flexDirection: 'column-reverse' },
-  line: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.md },
-  start: { flex: 1 },
-  end: { maxWidth: '50%', textAlign: 'right' },
 });

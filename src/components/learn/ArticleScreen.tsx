@@ -26,7 +26,8 @@ export function ArticleScreen({ articleId }: ArticleScreenProps): ReactElement {
       header={<BackHeader subtitle={article && LEARN_TOPIC_STRINGS[article.section].title} />}
     >
       {article && (
-        <ScrollContent>
+        // Focusable for a hardware keyboard: the last article of a section may have no control.
+        <ScrollContent tabIndex={0}>
           <View style={styles.titles}>
             <AppText role="heading" variant="largeTitle">
               {article.title}

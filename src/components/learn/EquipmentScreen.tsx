@@ -15,17 +15,19 @@ import { TopicCard } from './TopicCard';
 export function EquipmentScreen(): ReactElement {
   const items = useEquipmentItems();
   const { title, introduction } = LEARN_TOPIC_STRINGS.equipment;
-  const header = <BackHeader title={title} />;
+  const header = <BackHeader title={LEARN_STRINGS.equipmentHeader} />;
   if (!items) return <Screen header={header} />;
 
   const categories = [...new Set(items.map((item) => item.category))];
   const essentialCount = items.filter((item) => item.isEssential).length;
   return (
     <Screen header={header}>
-      <ScrollContent>
+      {/* Focusable, so that a hardware keyboard can scroll content that has no control. */}
+      <ScrollContent tabIndex={0}>
         <TopicCard
           topic="equipment"
           overline={LEARN_STRINGS.equipmentCount(essentialCount, items.length - essentialCount)}
+          title={title}
           description={introduction}
         />
         {categories.map((category) => (

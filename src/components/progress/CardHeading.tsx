@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/tokens';
+import { SPACING, type ColorToken } from '@/constants/tokens';
 
 import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
 
 interface CardHeadingProps {
   title: string;
   detail?: string;
+  icon?: { name: IconName; color: ColorToken };
 }
 
-export function CardHeading({ title, detail }: CardHeadingProps): ReactElement {
+export function CardHeading({ title, detail, icon }: CardHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="subheading" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.titleLine}>
+        {icon && <Icon {...icon} size={18} />}
+        <AppText role="heading" variant="subheading" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
       {detail !== undefined && (
         <AppText variant="footnote" color="textTertiary">
           {detail}
@@ -29,8 +34,15 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: SPACING.md,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titleLine: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
 });

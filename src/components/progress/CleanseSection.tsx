@@ -46,14 +46,12 @@ export function CleanseSection({ statistics }: CleanseSectionProps): ReactElemen
             elapsedDayCount={elapsedDayCount}
             measure="glassCount"
             minAxisValue={waterGoalGlasses}
-            color="water"
           />
           <DailyBarsCard
             days={days}
             elapsedDayCount={elapsedDayCount}
             measure="workoutMinutes"
             minAxisValue={MIN_WORKOUT_AXIS_MINUTES}
-            color="workout"
           />
           <RowGroup>
             <LinkRow

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatAverage, PROGRESS_STRINGS } from '@/constants/strings/progress';
-import { SPACING, type ColorToken } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { getDailyAverage, getTotal, type DayStatistics } from '@/domain/cleanseStatistics';
 
 import { DayBarChart } from '../charts/DayBarChart';
@@ -14,24 +14,27 @@ interface DailyBarsCardProps {
   elapsedDayCount: number;
   measure: 'glassCount' | 'workoutMinutes';
   minAxisValue: number;
-  color: ColorToken;
 }
 
 const STRINGS = PROGRESS_STRINGS.bars;
+const MEASURE_ICONS = {
+  glassCount: { name: 'water', color: 'water' },
+  workoutMinutes: { name: 'walk', color: 'workout' },
+} as const;
 
 export function DailyBarsCard({
   days,
   elapsedDayCount,
   measure,
   minAxisValue,
-  color,
 }: DailyBarsCardProps): ReactElement {
   const { title, average, amount } = STRINGS[measure];
+  const icon = MEASURE_ICONS[measure];
   const total = getTotal(days, measure);
   if (total === 0) {
     return (
       <Card>
-        <CardHeading title={title} detail={STRINGS.empty} />
+        <CardHeading icon={icon} title={title} detail={STRINGS.empty} />
       </Card>
     );
   }
@@ -41,13 +44,14 @@ export function DailyBarsCard({
   return (
     <Card style={styles.card}>
       <CardHeading
+        icon={icon}
         title={title}
         detail={average(formatAverage(getDailyAverage(days, measure, elapsedDayCount)))}
       />
       <DayBarChart
         bars={bars}
         minAxisValue={minAxisValue}
-        color={color}
+        color={icon.color}
         label={STRINGS.summary(title, amount(total), values.length, amount(Math.max(...values)))}
       />
     </Card>

@@ -18,7 +18,7 @@ const STRINGS = PROGRESS_STRINGS.noCleanse;
 export function NoCleanseCard({ onStart }: NoCleanseCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <CardHeading title={STRINGS.title} />
+      <CardHeading icon={{ name: 'calendar', color: 'accent' }} title={STRINGS.title} />
       <AppText color="textSecondary">{STRINGS.message}</AppText>
       <Button
         label={STRINGS.action}

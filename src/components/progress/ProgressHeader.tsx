@@ -13,7 +13,6 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { UnitToggle } from '../common/UnitToggle';
-import { PageHeader } from '../layout/PageHeader';
 
 interface ProgressHeaderProps {
   cleanse: Cleanse | null;
@@ -25,40 +24,35 @@ export function ProgressHeader({ cleanse, onOpenPicker }: ProgressHeaderProps): 
   const updateSettings = useUpdateSettings();
   const currentDate = useCurrentDate();
   const { formatDateRange } = useRegionFormat();
-  const unitToggle = (
-    <UnitToggle
-      unitSystem={unitSystem}
-      onChange={(value) => void updateSettings({ unitSystem: value })}
-      isOnPage
-    />
-  );
-  if (!cleanse) {
-    return (
-      <PageHeader overline={PROGRESS_STRINGS.noCleanse.overline} title={TAB_TITLES.progress}>
-        {unitToggle}
-      </PageHeader>
-    );
-  }
-
-  const dateRange = formatDateRange(getCleanseWindow(cleanse), currentDate);
+  const dateRange = cleanse && formatDateRange(getCleanseWindow(cleanse), currentDate);
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Touchable
-          aria-label={PROGRESS_STRINGS.picker.open(dateRange)}
-          onPress={onOpenPicker}
-          style={styles.picker}
-        >
-          <AppText variant="overline" color="textSecondary" style={styles.dateRange}>
-            {dateRange}
+        {dateRange === null ? (
+          <AppText variant="overline" color="textSecondary">
+            {PROGRESS_STRINGS.noCleanse.overline}
           </AppText>
-          <Icon name="chevron-down" size={14} color="textSecondary" />
-        </Touchable>
+        ) : (
+          <Touchable
+            aria-label={PROGRESS_STRINGS.picker.open(dateRange)}
+            onPress={onOpenPicker}
+            style={styles.picker}
+          >
+            <AppText variant="overline" color="textSecondary" style={styles.dateRange}>
+              {dateRange}
+            </AppText>
+            <Icon name="chevron-down" size={14} color="textSecondary" />
+          </Touchable>
+        )}
         <AppText role="heading" variant="largeTitle">
           {TAB_TITLES.progress}
         </AppText>
       </View>
-      {unitToggle}
+      <UnitToggle
+        unitSystem={unitSystem}
+        onChange={(value) => void updateSettings({ unitSystem: value })}
+        isOnPage
+      />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
 import type { Cleanse } from '@/domain/cleanse';
@@ -11,6 +10,7 @@ import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useWeighInLabels } from '@/hooks/useWeighInLabels';
 
 import { AppText } from '../common/AppText';
+import { CardHeading } from './CardHeading';
 
 interface WeightReadoutProps {
   sample: WeightSample | undefined;
@@ -23,10 +23,22 @@ interface WeightReadoutProps {
 export function WeightReadout({ sample, cleanse, children }: WeightReadoutProps): ReactElement {
   const unitSystem = useUnitSystem();
   const { getDateLabel, getDayLabel } = useWeighInLabels(cleanse);
-  const caption = sample
-    ? (getDayLabel(sample.date) ?? getDateLabel(sample.date))
-    : PROGRESS_STRINGS.graph.weight;
-  const value = sample ? formatWeightValue(sample.weightKg, unitSystem) : COMMON_STRINGS.noValue;
+  if (!sample) {
+    return (
+      <View style={styles.header}>
+        <View style={styles.text}>
+          <CardHeading
+            icon={{ name: 'scale', color: 'accent' }}
+            title={PROGRESS_STRINGS.graph.weight}
+          />
+        </View>
+        {children}
+      </View>
+    );
+  }
+
+  const caption = getDayLabel(sample.date) ?? getDateLabel(sample.date);
+  const value = formatWeightValue(sample.weightKg, unitSystem);
   const unit = WEIGHT_UNITS[unitSystem];
   return (
     <View style={styles.header}>

@@ -25,7 +25,7 @@ export function AbandonRow({ isPlanned }: AbandonRowProps): ReactElement {
     <ListRow
       title={STRINGS.action}
       subtitle={isPlanned ? STRINGS.plannedHint : STRINGS.hint}
-      leading={<IconTile icon="flag-outline" color="textSecondary" />}
+      leading={<IconTile icon="flag" color="textSecondary" />}
       onPress={confirmAndAbandon}
     />
   );

@@ -23,7 +23,7 @@ export function AboutGroup(): ReactElement {
         <ListRow
           title={SETTINGS_STRINGS.about}
           subtitle={SETTINGS_STRINGS.aboutHint}
-          leading={<IconTile icon="leaf-outline" color="success" />}
+          leading={<IconTile icon="leaf" color="success" />}
           onPress={() => setOpenSheet('about')}
         />
       </SettingsGroup>

@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ABOUT_SECTIONS, SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { SPACING } from '@/constants/tokens';
+import { RADII, SPACING } from '@/constants/tokens';
 import { useSheet } from '@/hooks/useSheet';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
 import { Sheet } from '../overlays/Sheet';
+import { CardHeading } from '../progress/CardHeading';
 
 interface AboutSheetProps {
   onClose: () => void;
 }
 
+const SECTION_ICONS = {
+  content: { name: 'book', color: 'accent' },
+  privacy: { name: 'shield-checkmark', color: 'success' },
+  credits: { name: 'heart', color: 'favourite' },
+} as const;
+
 export function AboutSheet({ onClose }: AboutSheetProps): ReactElement {
+  const styles = useStyles();
   const sheet = useSheet(onClose);
   return (
     <Sheet controller={sheet} title={SETTINGS_STRINGS.about}>
-      {ABOUT_SECTIONS.map(({ heading, paragraphs }) => (
-        <View key={heading} style={styles.section}>
-          <AppText role="heading" variant="subheading" color="accent">
-            {heading}
-          </AppText>
+      {ABOUT_SECTIONS.map(({ id, heading, paragraphs }) => (
+        <View key={id} style={styles.section}>
+          <CardHeading icon={SECTION_ICONS[id]} title={heading} />
           {paragraphs.map((paragraph) => (
             <AppText key={paragraph} color="textSecondary">
               {paragraph}
@@ -32,6 +39,11 @@ export function AboutSheet({ onClose }: AboutSheetProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  section: {
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADII.input,
+    backgroundColor: colors.control,
+  },
+}));

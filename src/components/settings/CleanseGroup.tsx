@@ -19,14 +19,14 @@ export function CleanseGroup(): ReactElement {
       {cleanse && <StartDateRow cleanse={cleanse} />}
       <LinkRow
         route={ROUTES.foodPreferences}
-        icon="nutrition-outline"
+        icon="nutrition"
         color="success"
         title={SETTINGS_STRINGS.foodPreferences}
         subtitle={preferences && formatPreferencesSummary(preferences)}
       />
       <LinkRow
         route={ROUTES.reminders}
-        icon="notifications-outline"
+        icon="notifications"
         color="workout"
         title={SETTINGS_STRINGS.reminders}
         subtitle={SETTINGS_STRINGS.remindersHint}

@@ -39,7 +39,11 @@ export function CheckInsCard({ statistics, onEdit }: CheckInsCardProps): ReactEl
   return (
     <RowGroup>
       <View style={styles.chart}>
-        <CardHeading title={STRINGS.title} detail={hasCheckIns ? STRINGS.energyByDay : undefined} />
+        <CardHeading
+          icon={{ name: 'flash', color: 'accent' }}
+          title={STRINGS.title}
+          detail={hasCheckIns ? STRINGS.energyByDay : undefined}
+        />
         {hasCheckIns ? (
           <DayBarChart
             bars={bars}

@@ -57,5 +57,10 @@ export function SummaryHero({ statistics: { cleanse, days } }: SummaryHeroProps)
 
 const styles = StyleSheet.create({
   hero: { gap: 2, paddingBottom: SPACING.xs },
-  topRow: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -34,6 +34,8 @@ export const LEARN_STRINGS = {
   readNext: 'Read next',
   /** The Markdown heading that starts an article's list of sources. */
   sourcesHeading: 'Sources',
+  /** The topic's full title would fill three lines of a small phone's fixed header. */
+  equipmentHeader: 'Equipment',
   essential: 'Essential',
   optional: 'Optional',
   articleCount: (articleCount: number) => formatCount(articleCount, 'short read'),

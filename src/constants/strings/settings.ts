@@ -57,12 +57,14 @@ export const THEME_LABELS: Record<ThemePreference, string> = {
 
 export const ABOUT_SECTIONS = [
   {
+    id: 'content',
     heading: 'The content',
     paragraphs: [
       'The recipes, daily guides and articles were written by an AI model. They have not been kitchen-tested or reviewed by a clinician. Nutrition figures are estimates.',
     ],
   },
   {
+    id: 'privacy',
     heading: 'What leaves your phone',
     paragraphs: [
       'A fruit’s name, sent to Fruityvice when you open its nutrition facts. Like any website, Fruityvice also sees your internet address.',
@@ -72,6 +74,7 @@ export const ABOUT_SECTIONS = [
     ],
   },
   {
+    id: 'credits',
     heading: 'Credits',
     paragraphs: [
       'Nutrition data: USDA National Nutrient Database for Standard Reference, Release 28.',
@@ -80,4 +83,4 @@ export const ABOUT_SECTIONS = [
       'Icons: Ionicons, under the MIT License.',
     ],
   },
-];
+] as const;

@@ -42,7 +42,7 @@ export const SUMMARY_STRINGS = {
     dayCount: 'Days',
     eatenMealCount: 'Meals a day',
     glassCount: 'Glasses a day',
-    workoutMinutes: 'Minutes a day',
+    workoutMinutes: 'Workout minutes a day',
     energyLevel: `Energy (1–${ENERGY_LEVELS.length})`,
     weightChange: 'Weight change',
   },

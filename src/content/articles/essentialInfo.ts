@@ -20,7 +20,7 @@ Twenty-eight days is the most demanding cleanse length. Expect to shop a couple 
 1. **Settling in:** eating enough and finding a routine
 2. **Building meals:** protein, seasoning and balance
 3. **Variety:** new foods, and eating with other people
-4. **Keeping what worked:** and returning to cooked food
+4. **Keeping what worked:** lasting habits, and the return to cooked food
 
 Each menu gives about 1,600 to 2,200 kcal and at least 50 g of protein. Larger or more active people need more.
 
