@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { dragByTouch, fillField, getControl, tapButton } from '../support/preview';
-import type { ScreenState } from '../support/screenState';
+import { scrollToText, type ScreenState } from '../support/screenState';
 
 const LONGEST_NAME = 'Unsweetened organic coconut flakes from the corner shop, big';
 const LONGEST_QUANTITY = 'two large bags or four small ones please';
@@ -23,6 +23,11 @@ async function addItem(page: Page, name: string, quantity: string): Promise<void
 export const GROCERY_STATES: ScreenState[] = [
   { name: 'grocery-empty', ...EMPTY_LIST },
   { name: 'grocery-list', ...SHORT_LIST },
+  {
+    name: 'grocery-list-end',
+    ...SHORT_LIST,
+    reach: (page) => scrollToText(page, 'In your basket'),
+  },
   { name: 'grocery-large-list', scenario: 'ten-years', path: '/grocery' },
   { name: 'grocery-typing', ...SHORT_LIST, reach: (page) => typeItem(page, 'Lemons', '') },
   { name: 'grocery-merged', ...SHORT_LIST, reach: (page) => addItem(page, 'bananas', '3') },

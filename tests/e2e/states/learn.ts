@@ -1,19 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '../support/preview';
-import { waitForStableScreen, type ScreenState } from '../support/screenState';
+import { scrollToText, waitForStableScreen, type ScreenState } from '../support/screenState';
 
 const LEARN_INDEX = { scenario: 'day-1', path: '/learn' } as const;
 
+async function tapButtons(page: Page, buttonNames: RegExp[]): Promise<void> {
+  for (const buttonName of buttonNames) {
+    await waitForStableScreen(page);
+    await tapButton(page, buttonName);
+  }
+}
+
 /** Taps each button in turn, starting from the index. */
 function createLearnState(name: string, ...buttonNames: RegExp[]): ScreenState {
-  async function reach(page: Page): Promise<void> {
-    for (const buttonName of buttonNames) {
-      await waitForStableScreen(page);
-      await tapButton(page, buttonName);
-    }
-  }
-  return { name, ...LEARN_INDEX, reach };
+  return { name, ...LEARN_INDEX, reach: (page) => tapButtons(page, buttonNames) };
 }
 
 export const LEARN_STATES: ScreenState[] = [
@@ -25,5 +26,13 @@ export const LEARN_STATES: ScreenState[] = [
   createLearnState('learn-equipment', /^Recommended equipment/),
   createLearnState('learn-article', /^Essential info/, /^What this cleanse is/),
   createLearnState('learn-article-nutrient', /^Essential nutrients/, /^Calcium/),
+  {
+    name: 'learn-article-end',
+    ...LEARN_INDEX,
+    async reach(page) {
+      await tapButtons(page, [/^Essential nutrients/, /^Calcium/]);
+      await scrollToText(page, 'Sources');
+    },
+  },
   { name: 'learn-article-unknown', scenario: 'day-1', path: '/(today)/article/unknown' },
 ];

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { dragByTouch, fillField, getControl, tapButton } from '../support/preview';
-import type { ScreenState } from '../support/screenState';
+import { scrollToText, type ScreenState } from '../support/screenState';
 
 const LONGEST_NOTE = 'Slept badly, but felt much better after lunch. '.repeat(11).slice(0, 500);
 
@@ -19,13 +19,6 @@ function selectOption(page: Page, name: string): Promise<void> {
 
 function openSummary(page: Page): Promise<void> {
   return tapButton(page, /^View summary/);
-}
-
-function scrollToText(page: Page, text: string): Promise<void> {
-  return page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 async function openCheckInSheet(page: Page): Promise<void> {
@@ -68,10 +61,37 @@ export const PROGRESS_STATES: ScreenState[] = [
     path,
     reach: (page) => tapButton(page, /^Show all/),
   },
+  {
+    name: 'progress-add-weight',
+    scenario: 'day-9',
+    path,
+    reach: (page) => tapButton(page, 'Add weight'),
+  },
+  {
+    name: 'progress-weigh-in-deleted',
+    scenario: 'day-9',
+    path,
+    reach: (page) => dragByTouch(getControl(page, 'button', /^Today · Day 9/), -150, 0),
+  },
+  {
+    name: 'progress-nothing-logged',
+    scenario: 'day-1',
+    path,
+    reach: (page) => scrollToText(page, 'Workouts'),
+  },
   { name: 'progress-weigh-ins-empty', scenario: 'not-started', path: '/(progress)/weigh-ins' },
   { name: 'summary-completed', scenario: 'completed', reach: openSummary },
   { name: 'summary-abandoned', scenario: 'abandoned', path, reach: openSummary },
   { name: 'summary-day-1', scenario: 'day-1', path, reach: openSummary },
+  {
+    name: 'summary-no-check-ins',
+    scenario: 'day-1',
+    path,
+    async reach(page) {
+      await openSummary(page);
+      await scrollToText(page, 'Check-ins');
+    },
+  },
   {
     name: 'summary-ten-years-comparison',
     scenario: 'ten-years',

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getControl, tapButton } from '../support/preview';
 import type { ScreenState } from '../support/screenState';
 
-const PATH = '/(tabs)/(today)/reminders';
+const PATH = '/(today)/reminders';
 
 async function enableReminder(page: Page, name: RegExp): Promise<void> {
   await getControl(page, 'switch', name).tap();

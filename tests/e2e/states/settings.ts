@@ -31,6 +31,12 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings-start-date-error', scenario: 'planned', path, reach: pickLateStartDate },
   { name: 'settings-exported', scenario: 'day-9', path, reach: exportBackup },
   {
+    name: 'settings-nothing-to-export',
+    scenario: 'not-started',
+    path,
+    reach: (page) => tapButton(page, /^Export spreadsheet/),
+  },
+  {
     name: 'settings-end',
     scenario: 'day-1',
     path,

@@ -28,6 +28,15 @@ export async function waitForStableScreen(page: Page): Promise<void> {
   );
 }
 
+/** Waits first, since content that loads above `text` would move it off screen again. */
+export async function scrollToText(page: Page, text: string): Promise<void> {
+  await waitForStableScreen(page);
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 export async function showScreenState(page: Page, state: ScreenState): Promise<void> {
   await openPreview(page, state.scenario, state.path);
   await state.reach?.(page);
