@@ -25,6 +25,12 @@ test('formats a time on a 12-hour clock', () => {
   expect(createRegionFormat(USA).formatTime('18:45')).toMatch(/^6:45\sPM$/);
 });
 
+test('formats the hour after noon as 12 on a 12-hour clock in the United Kingdom', () => {
+  const format = createRegionFormat({ ...USA, localeTag: 'en-GB' });
+
+  expect(format.formatTime('12:30')).toBe('12:30 PM');
+});
+
 test.each([
   ['2027-06-01', '1 Mar – 28 Mar'],
   ['2028-06-01', '1 Mar – 28 Mar 2027'],

@@ -1,3 +1,6 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { DateRange, LocalDate } from './localDate';
 import type { LocalTime } from './localTime';
 import type { UnitSystem } from './settings';
@@ -34,21 +37,17 @@ export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean
 
 export function createRegionFormat({ localeTag, uses24HourClock }: Region): RegionFormat {
   // Constructing an Intl formatter is slow, so each is created once, on first use.
-  const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+  const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   let integerFormat: Intl.NumberFormat | undefined;
 
   // A formatter keeps the timezone that it was created in. Reading and formatting the fields in
   // UTC leaves them unchanged after the device timezone changes.
-  function formatFields(key: string, options: Intl.DateTimeFormatOptions, fields: string): string {
-    const format =
-      dateTimeFormats.get(key) ??
-      new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
-    dateTimeFormats.set(key, format);
-    return format.format(new Date(`${fields}:00Z`));
-  }
-
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return formatFields(style, DATE_STYLES[style], `${date}T12:00`);
+    const format =
+      dateFormats.get(style) ??
+      new Intl.DateTimeFormat(localeTag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    dateFormats.set(style, format);
+    return format.format(new Date(`${date}T12:00:00Z`));
   }
 
   return {
@@ -60,8 +59,8 @@ export function createRegionFormat({ localeTag, uses24HourClock }: Region): Regi
     },
     formatTime(time) {
       if (uses24HourClock) return time;
-      const options = { hour: 'numeric', minute: '2-digit', hour12: true } as const;
-      return formatFields('time', options, `2000-01-01T${time}`);
+      // Where the default clock has 24 hours, Intl's `hour12` can format 12:30 as "0:30 pm".
+      return lightFormat(parseISO(`2000-01-01T${time}`), 'h:mm a');
     },
     formatInteger(value) {
       integerFormat ??= new Intl.NumberFormat(localeTag, { maximumFractionDigits: 0 });
