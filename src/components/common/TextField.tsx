@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { MAX_FONT_SCALE, RADII, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import { createThemedStyles, useThemeColors, useThemeName } from '@/hooks/useTheme';
@@ -23,6 +30,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Set when the field sits directly on the page, and not on a card or sheet. */
   isOnPage?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+/** iOS derives a translucent highlight from `selectionColor`; Android paints it as given. */
+function getSelectionColors(accentColor: string): TextInputProps {
+  if (Platform.OS !== 'android') return { selectionColor: accentColor };
+  return {
+    selectionColor: `${accentColor}55`,
+    cursorColor: accentColor,
+    selectionHandleColor: accentColor,
+  };
 }
 
 export function TextField({
@@ -62,7 +79,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.accent}
+          {...getSelectionColors(colors.accent)}
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={variant === 'largeNumber' ? 1 : MAX_FONT_SCALE}
           {...inputProps}
