@@ -27,7 +27,7 @@ const LISTED_TABLE_NAMES: readonly UserTableName[] = [
   'grocery_item',
 ];
 
-const { storedColumn, backupColumn, spokenCount } = BACKUP_STRINGS.restore;
+const { storedColumn, backupColumn } = BACKUP_STRINGS.restore;
 
 export function BackupComparison({
   backupCounts,
@@ -36,13 +36,13 @@ export function BackupComparison({
   const { formatInteger } = useRegionFormat();
   const labelStyle = useIsLargeText() ? styles.fullWidthLabel : styles.label;
   const columns = [
-    ...(storedCounts ? [{ title: storedColumn, counts: storedCounts, isBackup: false }] : []),
-    { title: backupColumn, counts: backupCounts, isBackup: true },
+    ...(storedCounts ? [{ ...storedColumn, counts: storedCounts, isBackup: false }] : []),
+    { ...backupColumn, counts: backupCounts, isBackup: true },
   ];
 
   function formatSpokenRow(tableName: UserTableName): string {
-    const cells = columns.map(({ title, counts }) =>
-      spokenCount(formatInteger(counts[tableName]), title),
+    const cells = columns.map(({ spokenCount, counts }) =>
+      spokenCount(formatInteger(counts[tableName])),
     );
     return `${USER_TABLE_LABELS[tableName]}: ${cells.join(', ')}`;
   }

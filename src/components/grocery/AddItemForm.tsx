@@ -8,7 +8,7 @@ import type { GroceryChange } from '@/domain/groceryMerge';
 import { useGroceryForm } from '@/hooks/forms/useGroceryForm';
 import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useAddManualGroceryItem } from '@/hooks/queries/useGrocery';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
@@ -16,12 +16,10 @@ import { TextField } from '../common/TextField';
 import { AddItemStatus } from './AddItemStatus';
 
 const QUANTITY_FIELD_WIDTH = 98;
-/** In a narrower window, the name field would show fewer than 12 characters. */
-const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 
 export function AddItemForm(): ReactElement {
-  const { fontScale, width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_SINGLE_ROW_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrowWindow();
   const nameInputRef = useRef<TextInput>(null);
   const [lastChange, setLastChange] = useState<GroceryChange | null>(null);
   const addItem = useAddManualGroceryItem(setLastChange);

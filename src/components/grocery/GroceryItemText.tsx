@@ -5,6 +5,7 @@ import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { SPACING } from '@/constants/tokens';
 import type { GroceryItem } from '@/domain/grocery';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from '../common/AppText';
 
@@ -19,13 +20,15 @@ interface GroceryItemTextProps {
 const MAX_LISTED_SOURCE_COUNT = 3;
 
 const MAX_SIDE_QUANTITY_LENGTH = 18;
-
-function isLongQuantity(quantity: string | null): boolean {
-  return quantity !== null && quantity.length > MAX_SIDE_QUANTITY_LENGTH;
-}
+const MAX_NARROW_SIDE_QUANTITY_LENGTH = 9;
 
 export function GroceryItemText({ item, total, sourceTitles }: GroceryItemTextProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const maxSideLength = useIsNarrowWindow()
+    ? MAX_NARROW_SIDE_QUANTITY_LENGTH
+    : MAX_SIDE_QUANTITY_LENGTH;
+  const isLongQuantity = (quantity: string | null): boolean =>
+    quantity !== null && quantity.length > maxSideLength;
   const color = item.checked ? 'textTertiary' : 'text';
   const listedTitles = sourceTitles.slice(0, MAX_LISTED_SOURCE_COUNT);
 
@@ -73,7 +76,7 @@ export function GroceryItemText({ item, total, sourceTitles }: GroceryItemTextPr
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   main: { flex: 1, gap: 1 },
-  side: { maxWidth: '40%', gap: 1 },
+  side: { maxWidth: '50%', gap: 1 },
   sideText: { textAlign: 'right' },
   checked: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import type { Cleanse } from '@/domain/cleanse';
 import type { WeightEntry } from '@/domain/weight';
 import type { WeightRangeSelection } from '@/domain/weightRange';
@@ -10,8 +11,8 @@ import { WeightSheet } from '../logging/WeightSheet';
 import { CleansePickerSheet } from './CleansePickerSheet';
 import { CleanseSection } from './CleanseSection';
 import { NewWeightSheet } from './NewWeightSheet';
-import { NoCleanseCard } from './NoCleanseCard';
 import { ProgressHeader } from './ProgressHeader';
+import { PromptCard } from './PromptCard';
 import { WeighInSection } from './WeighInSection';
 import { WeightGraphCard } from './WeightGraphCard';
 
@@ -50,7 +51,13 @@ export function ProgressContent({ cleanses, onStartCleanse }: ProgressContentPro
               onEdit={setEditedEntry}
             />
             {statistics && <CleanseSection statistics={statistics} />}
-            {!cleanse && <NoCleanseCard onStart={onStartCleanse} />}
+            {!cleanse && (
+              <PromptCard
+                icon={{ name: 'calendar', color: 'accent' }}
+                {...PROGRESS_STRINGS.noCleanse}
+                onPress={onStartCleanse}
+              />
+            )}
           </>
         )}
       </ScrollContent>

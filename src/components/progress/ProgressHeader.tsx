@@ -6,6 +6,7 @@ import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
 import { getCleanseWindow, type Cleanse } from '@/domain/cleanse';
 import { useUnitSystem, useUpdateSettings } from '@/hooks/queries/useSettings';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { useCurrentDate } from '@/store/calendarStore';
 
@@ -22,6 +23,7 @@ interface ProgressHeaderProps {
 export function ProgressHeader({ cleanse, onOpenPicker }: ProgressHeaderProps): ReactElement {
   const unitSystem = useUnitSystem();
   const updateSettings = useUpdateSettings();
+  const isNarrow = useIsNarrowWindow();
   const currentDate = useCurrentDate();
   const { formatDateRange } = useRegionFormat();
   const dateRange = cleanse && formatDateRange(getCleanseWindow(cleanse), currentDate);
@@ -30,7 +32,7 @@ export function ProgressHeader({ cleanse, onOpenPicker }: ProgressHeaderProps): 
       <View style={styles.titles}>
         {dateRange === null ? (
           <AppText variant="overline" color="textSecondary">
-            {PROGRESS_STRINGS.noCleanse.overline}
+            {PROGRESS_STRINGS.noCleanseOverline}
           </AppText>
         ) : (
           <Touchable
@@ -44,7 +46,7 @@ export function ProgressHeader({ cleanse, onOpenPicker }: ProgressHeaderProps): 
             <Icon name="chevron-down" size={14} color="textSecondary" />
           </Touchable>
         )}
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={isNarrow ? 'title' : 'largeTitle'}>
           {TAB_TITLES.progress}
         </AppText>
       </View>

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { REMINDER_STRINGS } from '@/constants/strings/reminders';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
+import { PromptCard } from '../progress/PromptCard';
 
 interface PermissionNoticeProps {
   permission: 'requestable' | 'denied';
@@ -12,11 +11,13 @@ interface PermissionNoticeProps {
 }
 
 export function PermissionNotice({ permission, onPress }: PermissionNoticeProps): ReactElement {
-  const { title, message, action } = REMINDER_STRINGS.permission[permission];
-  useAnnouncement(title);
+  const strings = REMINDER_STRINGS.permission[permission];
+  useAnnouncement(strings.title);
   return (
-    <Notice icon="notifications-off" color="workout" title={title} message={message}>
-      <Button variant="text" size="small" label={action} onPress={onPress} />
-    </Notice>
+    <PromptCard
+      icon={{ name: 'notifications-off', color: 'workout' }}
+      {...strings}
+      onPress={onPress}
+    />
   );
 }

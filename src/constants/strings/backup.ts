@@ -22,9 +22,8 @@ export const BACKUP_STRINGS = {
     checking: 'Checking the file…',
     title: 'Restore this backup?',
     exportedAt: (dateTime: string) => `Exported ${dateTime}`,
-    storedColumn: 'On this phone',
-    backupColumn: 'In the backup',
-    spokenCount: (count: string, column: string) => `${count} ${column.toLowerCase()}`,
+    storedColumn: { title: 'Phone', spokenCount: (count: string) => `${count} on this phone` },
+    backupColumn: { title: 'Backup', spokenCount: (count: string) => `${count} in the backup` },
     alsoRestored: 'Your settings, meal plan, food preferences and reminders come back too.',
     replaces:
       'The backup replaces everything on this phone, including your settings, meal plan and reminders. This cannot be undone.',

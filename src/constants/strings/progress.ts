@@ -33,8 +33,8 @@ export function formatGlassCount(glassCount: number): string {
 }
 
 export const PROGRESS_STRINGS = {
+  noCleanseOverline: 'No cleanse yet',
   noCleanse: {
-    overline: 'No cleanse yet',
     title: `Your ${CLEANSE_DAY_COUNT} days will show here`,
     message: 'Start a cleanse to see your meals, water and workouts day by day.',
     action: 'Start a cleanse',

@@ -34,7 +34,10 @@ export const SETTINGS_STATES: ScreenState[] = [
     name: 'settings-nothing-to-export',
     scenario: 'not-started',
     path,
-    reach: (page) => tapButton(page, /^Export spreadsheet/),
+    async reach(page) {
+      await tapButton(page, /^Export spreadsheet/);
+      await page.getByText(/^There are no days to export/).waitFor();
+    },
   },
   {
     name: 'settings-end',

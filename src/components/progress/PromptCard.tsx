@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
 
 import { AppText } from '../common/AppText';
@@ -9,22 +8,29 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardHeading } from './CardHeading';
 
-interface NoCleanseCardProps {
-  onStart: () => void;
+interface PromptCardProps extends Pick<ComponentProps<typeof CardHeading>, 'icon' | 'title'> {
+  message: string;
+  /** The button's label. */
+  action: string;
+  onPress: () => void;
 }
 
-const STRINGS = PROGRESS_STRINGS.noCleanse;
-
-export function NoCleanseCard({ onStart }: NoCleanseCardProps): ReactElement {
+export function PromptCard({
+  icon,
+  title,
+  message,
+  action,
+  onPress,
+}: PromptCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <CardHeading icon={{ name: 'calendar', color: 'accent' }} title={STRINGS.title} />
-      <AppText color="textSecondary">{STRINGS.message}</AppText>
+      <CardHeading icon={icon} title={title} />
+      <AppText color="textSecondary">{message}</AppText>
       <Button
-        label={STRINGS.action}
+        label={action}
         variant="secondary"
         size="medium"
-        onPress={onStart}
+        onPress={onPress}
         style={styles.action}
       />
     </Card>
