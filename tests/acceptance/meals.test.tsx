@@ -7,6 +7,7 @@ import {
   pressButton,
   pressControl,
   settleApp,
+  swipeRow,
   swipeToDelete,
 } from '@tests/support/userActions';
 
@@ -139,6 +140,12 @@ describe('a logged meal', () => {
     await swipeToDelete('Pear');
 
     expect(await selectMeals(app)).toEqual([]);
+  });
+
+  test('is kept after a short swipe', async () => {
+    await swipeRow('Pear', 40);
+
+    expect(await selectMeals(app)).toHaveLength(1);
   });
 
   test('can no longer be restored after 8 seconds', async () => {

@@ -47,26 +47,24 @@ export async function pickDateTime(name: Name, value: string): Promise<void> {
   await pressButton('Done');
 }
 
-export async function swipeToDelete(text: Name): Promise<void> {
-  const rowWidth = 350;
-  const detectors = [];
-  for (let node = screen.getByText(text).parent; node; node = node.parent) {
-    if (node.type === GestureDetector) detectors.push(node);
-  }
-  // ReanimatedSwipeable nests a tap detector inside its pan detector.
-  const [, panDetector] = detectors;
-  if (!panDetector) throw new Error(`text "${String(text)}" is not inside a swipeable row`);
-  const row = panDetector.find((node) => typeof node.props.onLayout === 'function');
-  fireEvent(row, 'layout', { nativeEvent: { layout: { width: rowWidth } } });
+/** Drags the row that shows `text` to the left by `distance`. */
+export async function swipeRow(text: Name, distance: number): Promise<void> {
+  let detector = screen.getByText(text).parent;
+  while (detector && detector.type !== GestureDetector) detector = detector.parent;
+  if (!detector) throw new Error(`text "${String(text)}" is not inside a swipeable row`);
+  const gesture = detector.props.gesture as PanGesture;
   act(() => {
-    fireGestureHandler<PanGesture>(panDetector.props.gesture as PanGesture, [
+    fireGestureHandler<PanGesture>(gesture, [
       { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: -rowWidth / 2 },
-      { translationX: -rowWidth / 2 },
-      { state: State.END, translationX: -rowWidth / 2, velocityX: 0 },
+      { state: State.ACTIVE, translationX: -distance },
+      { state: State.END, translationX: -distance },
     ]);
   });
   await settleApp();
+}
+
+export function swipeToDelete(text: Name): Promise<void> {
+  return swipeRow(text, 175);
 }
 
 /** Sends the app to the foreground, through the listeners that React Native's mock recorded. */

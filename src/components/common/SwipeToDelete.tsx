@@ -1,9 +1,11 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -18,49 +20,64 @@ interface SwipeToDeleteProps {
   children: (deleteActionProps: AccessibilityProps) => ReactNode;
 }
 
-const DELETE_THRESHOLD = 96;
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 96;
+const SLIDE_TIMING = { duration: DURATIONS_MS.medium };
 
+/** One pan gesture per row. `ReanimatedSwipeable` mounts two gestures and both action panels. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [wasSwiped, setWasSwiped] = useState(false);
+  const offset = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const deleteRow = useExclusiveAction(async () => {
     const isDeleted = await onDelete();
     if (isDeleted) haptics.playEffect('impact');
-    else swipeableRef.current?.close();
+    else offset.set(withTiming(0, SLIDE_TIMING));
   });
 
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setWasSwiped, true))
+    .onUpdate((event) => offset.set(Math.min(event.translationX, 0)))
+    .onEnd((event, isCompleted) => {
+      const shouldDelete = isCompleted && event.translationX < -DELETE_DISTANCE;
+      offset.set(withTiming(shouldDelete ? -MAX_CONTENT_WIDTH : 0, SLIDE_TIMING));
+      if (shouldDelete) scheduleOnRN(deleteRow);
+    });
+
   return (
-    <Swipeable
-      ref={swipeableRef}
-      rightThreshold={DELETE_THRESHOLD}
-      overshootRight={false}
-      onSwipeableWillOpen={deleteRow}
-      childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
-          <Icon name="trash" color="onTint" />
-          <AppText variant="label" color="onTint">
-            {COMMON_STRINGS.delete}
-          </AppText>
-        </View>
-      )}
-    >
-      {children({
-        accessibilityActions: [{ name: 'delete', label: COMMON_STRINGS.delete }],
-        onAccessibilityAction: ({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') deleteRow();
-        },
-      })}
-    </Swipeable>
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {wasSwiped && (
+          <View aria-hidden style={styles.action}>
+            <Icon name="trash" color="onTint" />
+            <AppText variant="label" color="onTint">
+              {COMMON_STRINGS.delete}
+            </AppText>
+          </View>
+        )}
+        <Animated.View style={[styles.row, rowStyle]}>
+          {children({
+            accessibilityActions: [{ name: 'delete', label: COMMON_STRINGS.delete }],
+            onAccessibilityAction: ({ nativeEvent }) => {
+              if (nativeEvent.actionName === 'delete') deleteRow();
+            },
+          })}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { overflow: 'hidden' },
   row: { backgroundColor: colors.card },
   action: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
