@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createEmptyDriver } from '@tests/support/testDatabase';
 
 import { createDatabase, type Database } from './database';
@@ -43,6 +45,21 @@ test('hides uncommitted rows from a concurrent read', async () => {
   ]);
 
   expect(read).toEqual({ status: 'fulfilled', value: [] });
+});
+
+test('starts a transaction only after an earlier slow read has finished', async () => {
+  const { driver } = await createNumberDatabase();
+  const database = createDatabase({
+    ...driver,
+    selectRows: (sql) => setImmediate().then(() => driver.selectRows(sql)),
+  });
+
+  const [rows] = await Promise.all([
+    database.selectRows('SELECT value FROM number'),
+    insertNumber(database, 1),
+  ]);
+
+  expect(rows).toEqual([]);
 });
 
 test('rolls back when COMMIT fails', async () => {

@@ -14,15 +14,22 @@ export interface Database extends SqlReader {
 }
 
 /**
- * Serialises every call through one queue. expo-sqlite's `withTransactionAsync` is not isolated:
+ * Runs each transaction alone, and the reads between two transactions together. expo-sqlite's `withTransactionAsync` is not isolated:
  * an unrelated concurrent statement joins the open transaction and is lost on rollback.
  */
 export function createDatabase(driver: SqliteDriver): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const pendingReads = new Set<Promise<unknown>>();
 
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task, task);
-    queueTail = result;
+  function enqueueRead<Result>(read: () => Promise<Result>): Promise<Result> {
+    const result = lastTransaction.then(read, read);
+    pendingReads.add(result);
+    return result.finally(() => pendingReads.delete(result));
+  }
+
+  function enqueueTransaction<Result>(run: () => Promise<Result>): Promise<Result> {
+    const result = Promise.allSettled([lastTransaction, ...pendingReads]).then(run);
+    lastTransaction = result;
     return result;
   }
 
@@ -40,9 +47,9 @@ export function createDatabase(driver: SqliteDriver): Database {
 
   return {
     selectRows: <Row>(sql: string, parameters?: SqlValue[]) =>
-      enqueueTask(() => driver.selectRows<Row>(sql, parameters)),
+      enqueueRead(() => driver.selectRows<Row>(sql, parameters)),
     runTransaction: (operation) =>
-      enqueueTask(async () => {
+      enqueueTransaction(async () => {
         await driver.executeScript('BEGIN IMMEDIATE');
         try {
           const result = await operation(driver);

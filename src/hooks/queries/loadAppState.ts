@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Database } from '@/database/database';
 import { synchronizeCleanseStatus } from '@/database/repositories/cleanseRepository';
 import { selectSettings } from '@/database/repositories/settingsRepository';
-import { getLastLoggableDayNumber } from '@/domain/cleanse';
+import { getLastLoggableDayNumber, isCleanseOpen } from '@/domain/cleanse';
 import { getLocalDate } from '@/domain/localDate';
 import { createDefaultSettings } from '@/domain/settings';
 import type { Services } from '@/services/services';
@@ -15,6 +15,8 @@ import { clearSnackbars } from '@/store/snackbarStore';
 import { prefetchDay } from './prefetchDay';
 import { createQueryKey } from './queryKeys';
 import { NEWEST_CLEANSE_KEY } from './useCleanses';
+import { getFoodPreferencesQuery } from './useFoodPreferences';
+import { getPreparationTasksQuery } from './usePreparation';
 
 export interface AppRuntime {
   database: Database;
@@ -31,9 +33,13 @@ export async function loadCurrentDate(
   const cleanse = await database.runTransaction((transaction) =>
     synchronizeCleanseStatus(transaction, now),
   );
-  if (cleanse?.status === 'active') {
+  if (cleanse && isCleanseOpen(cleanse)) {
     const dayNumber = getLastLoggableDayNumber(cleanse, currentDate);
-    await prefetchDay(queryClient, database, cleanse, dayNumber);
+    await Promise.all([
+      dayNumber > 0 && prefetchDay(queryClient, database, cleanse, dayNumber),
+      queryClient.prefetchQuery(getPreparationTasksQuery(database, cleanse, currentDate)),
+      queryClient.prefetchQuery(getFoodPreferencesQuery(database)),
+    ]);
   }
   queryClient.setQueryData(NEWEST_CLEANSE_KEY, cleanse);
   setCurrentDate(currentDate);
@@ -46,7 +52,9 @@ export async function loadAppState(runtime: AppRuntime, services: Services): Pro
   clearSnackbars();
   runtime.queryClient.removeQueries({ type: 'inactive' });
   await runtime.queryClient.invalidateQueries();
-  await loadCurrentDate(runtime, services);
-  const settings = await selectSettings(runtime.database);
+  const [settings] = await Promise.all([
+    selectSettings(runtime.database),
+    loadCurrentDate(runtime, services),
+  ]);
   useAppSettingsStore.setState(settings ?? createDefaultSettings(services.region.unitSystem));
 }
