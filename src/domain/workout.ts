@@ -13,6 +13,8 @@ export interface WorkoutEntry {
   type: WorkoutType;
   minutes: number;
   note: string | null;
+  /** The order of logging, assigned on the first save. */
+  sequenceNumber?: number;
 }
 
 /** Returns null unless `text` is a whole number within WORKOUT_MINUTES_RANGE. */

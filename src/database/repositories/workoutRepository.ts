@@ -5,8 +5,9 @@ import type { WorkoutEntry } from '@/domain/workout';
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';
 import { selectCleanse } from './cleanseRepository';
 
-const SELECT_WORKOUT_ENTRIES =
-  'SELECT id, cleanse_id AS cleanseId, date, type, minutes, note FROM workout_entry';
+const SELECT_WORKOUT_ENTRIES = `
+  SELECT id, sequence_number AS sequenceNumber, cleanse_id AS cleanseId, date, type, minutes, note
+  FROM workout_entry`;
 
 export function selectWorkoutEntries(
   reader: SqlReader,
@@ -27,10 +28,18 @@ export function selectLastWorkoutEntry(reader: SqlReader): Promise<WorkoutEntry 
 export function upsertWorkoutEntry(transaction: Transaction, entry: WorkoutEntry): Promise<void> {
   return transaction.runStatement(
     `INSERT INTO workout_entry (id, sequence_number, cleanse_id, date, type, minutes, note)
-     VALUES (?, (SELECT COALESCE(MAX(sequence_number), 0) + 1 FROM workout_entry), ?, ?, ?, ?, ?)
+     VALUES (?, COALESCE(?, (SELECT MAX(sequence_number) + 1 FROM workout_entry), 1), ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE
      SET type = excluded.type, minutes = excluded.minutes, note = excluded.note`,
-    [entry.id, entry.cleanseId, entry.date, entry.type, entry.minutes, entry.note],
+    [
+      entry.id,
+      entry.sequenceNumber ?? null,
+      entry.cleanseId,
+      entry.date,
+      entry.type,
+      entry.minutes,
+      entry.note,
+    ],
   );
 }
 
