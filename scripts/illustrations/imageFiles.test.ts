@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { recipes } from '@/content/recipes';
+import { recipes, retiredRecipes } from '@/content';
 
 import {
   getRecipeFileNames,
@@ -16,7 +16,9 @@ import {
 const MAX_TOTAL_BYTES = 7_000_000;
 
 const fileNames = readdirSync(RECIPE_IMAGE_DIRECTORY);
-const expectedFileNames = recipes.flatMap(({ id }) => Object.values(getRecipeFileNames(id)));
+const expectedFileNames = [...recipes, ...retiredRecipes].flatMap(({ id }) =>
+  Object.values(getRecipeFileNames(id)),
+);
 
 function getFilePaths(directory: string): string[] {
   return readdirSync(directory).map((fileName) => path.join(directory, fileName));

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import { recipes } from '@/content/recipes';
+import { recipes, retiredRecipes } from '@/content';
 
 import { drawRecipe } from './drawRecipe';
 import {
@@ -18,7 +18,8 @@ import { encodeLearnImage, encodeRecipeImages } from './rasterize';
 import { assignSceneStyles, type StyledRecipe } from './sceneStyles';
 
 const WORKER_COUNT = 2;
-const recipeIds = recipes.map(({ id }) => id);
+// A retired recipe is not redrawn, but keeps its images for the meals that refer to it.
+const recipeIds = [...recipes, ...retiredRecipes].map(({ id }) => id);
 
 async function renderRecipes(styledRecipes: StyledRecipe[]): Promise<void> {
   await mkdir(RECIPE_IMAGE_DIRECTORY, { recursive: true });
