@@ -1,9 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from './useIsLargeText';
+
 const MIN_REGULAR_WIDTH = 370;
 
-/** True on a small phone, or with enlarged text, where a full row needs its compact form. */
+/** True when a row fits only in its compact form. False for large text, which stacks the row. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return !useIsLargeText() && width / fontScale < MIN_REGULAR_WIDTH;
 }

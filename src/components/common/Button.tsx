@@ -4,6 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, PRIMARY_GLOW, RADII, SPACING, type ColorToken } from '@/constants/tokens';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, useThemeColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -46,6 +47,8 @@ export function Button({
   const colors = useThemeColors();
   const styles = useStyles();
   const handlePress = useExclusiveAction(onPress);
+  // A large label needs the whole width, and would leave the icon stranded when it wraps.
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -61,7 +64,9 @@ export function Button({
           style={styles.gradient}
         />
       )}
-      {icon && <Icon name={icon} size={size === 'large' ? 20 : 18} color={LABEL_COLORS[variant]} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} size={size === 'large' ? 20 : 18} color={LABEL_COLORS[variant]} />
+      )}
       <AppText
         variant={size === 'large' ? 'subheading' : 'label'}
         color={LABEL_COLORS[variant]}

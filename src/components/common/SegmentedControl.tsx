@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -29,6 +30,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
+  // Four large segments would otherwise wrap as three and one.
+  const hasTwoColumns = useIsLargeText() && values.length === 4;
 
   function selectValue(value: Value): void {
     if (value === selectedValue) return;
@@ -45,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
           aria-label={getLabel(value)}
           aria-checked={value === selectedValue}
           onPress={() => selectValue(value)}
-          style={styles.segment}
+          style={[styles.segment, hasTwoColumns && styles.halfWidth]}
         >
           <View style={[styles.pill, value === selectedValue && styles.selectedPill]}>
             <AppText
@@ -72,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   onPage: { backgroundColor: colors.pageControl },
   segment: { flexGrow: 1, minWidth: 56, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
+  halfWidth: { minWidth: '50%' },
   pill: {
     flexGrow: 1,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from '../common/AppText';
 import { BackButton } from './BackButton';
@@ -15,12 +16,13 @@ interface BackHeaderProps {
 
 /** The header of a pushed screen. */
 export function BackHeader({ title, subtitle, children }: BackHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
       <BackButton />
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {title}
           </AppText>
         )}

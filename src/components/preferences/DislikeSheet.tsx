@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
 import { getGroceryName } from '@/domain/groceryNames';
-import type { IngredientsById } from '@/domain/ingredient';
+import type { Ingredient, IngredientsById } from '@/domain/ingredient';
 import { getCommonlyDislikedIngredients, searchIngredients } from '@/domain/ingredientSearch';
 import { useSheet } from '@/hooks/useSheet';
 
@@ -23,6 +23,12 @@ interface DislikeSheetProps {
 }
 
 const STRINGS = FOOD_PREFERENCES_STRINGS.dislikes;
+
+/** Omits an alias that the name already shows, such as "garlic" for "garlic clove". */
+function formatAliases({ name, aliases }: Ingredient): string | undefined {
+  const otherNames = aliases.filter((alias) => !name.includes(alias));
+  return otherNames.length > 0 ? STRINGS.aliases(otherNames) : undefined;
+}
 
 export function DislikeSheet({
   ingredientsById,
@@ -52,9 +58,7 @@ export function DislikeSheet({
             key={ingredient.id}
             role="checkbox"
             title={getGroceryName(ingredient)}
-            subtitle={
-              ingredient.aliases.length > 0 ? STRINGS.aliases(ingredient.aliases) : undefined
-            }
+            subtitle={formatAliases(ingredient)}
             isSelected={dislikedIngredientIds.includes(ingredient.id)}
             isInset={false}
             onPress={() => onToggle(ingredient.id)}

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from '@/constants/routes';
 import { PREPARATION_STRINGS } from '@/constants/strings/preparation';
+import { SPACING } from '@/constants/tokens';
 import type { PreparationTask } from '@/domain/preparation';
 import { formatIngredientPhrase } from '@/domain/quantityFormat';
 import { useSavePreparationCompletion } from '@/hooks/queries/usePreparation';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 
+import { AppText } from '../common/AppText';
 import { Checkbox } from '../common/Checkbox';
 import { ListRow } from '../common/ListRow';
 import { RecipeThumbnail } from '../common/RecipeThumbnail';
@@ -28,20 +31,32 @@ export function PreparationTaskRow({ task, householdSize }: PreparationTaskRowPr
     formatIngredientPhrase(task.ingredient, amount, task.unit, unitSystem),
   );
   return (
-    <ListRow
-      overline={PREPARATION_STRINGS.recipe(task.recipeTitle)}
-      title={title}
-      titleColor={task.isCompleted ? 'textTertiary' : 'text'}
-      subtitle={task.instruction}
-      leading={!isLargeText && <RecipeThumbnail recipeId={task.recipeId} />}
-      action={
-        <Checkbox
-          label={PREPARATION_STRINGS.done(title, task.recipeTitle)}
-          isChecked={task.isCompleted}
-          onChange={(isCompleted) => void saveCompletion({ ...task, isCompleted })}
-        />
-      }
-      onPress={() => router.navigate(ROUTES.recipe(task.recipeId))}
-    />
+    <View>
+      <ListRow
+        overline={PREPARATION_STRINGS.recipe(task.recipeTitle)}
+        title={title}
+        titleColor={task.isCompleted ? 'textTertiary' : 'text'}
+        leading={!isLargeText && <RecipeThumbnail recipeId={task.recipeId} />}
+        action={
+          <Checkbox
+            label={PREPARATION_STRINGS.done(title, task.recipeTitle)}
+            isChecked={task.isCompleted}
+            onChange={(isCompleted) => void saveCompletion({ ...task, isCompleted })}
+          />
+        }
+        onPress={() => router.navigate(ROUTES.recipe(task.recipeId))}
+      />
+      <AppText
+        variant="footnote"
+        color={task.isCompleted ? 'textTertiary' : 'textSecondary'}
+        style={styles.instruction}
+      >
+        {task.instruction}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  instruction: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -53,7 +53,7 @@ export const RECIPE_LIST_STRINGS = {
   },
   noFavourites: {
     title: 'No favourites yet',
-    message: 'Tap the heart on any recipe to keep it here.',
+    message: 'Tap a recipe’s heart to keep it here.',
   },
   clearFilters: 'See all recipes',
 };
@@ -103,7 +103,7 @@ export const RECIPE_STRINGS = {
     cancelLabel: 'Not now',
   },
   plannedCleanse: (startDate: string) => ({
-    title: 'Meal logging opens on day 1',
+    title: 'Meal logging opens on day\u00a01',
     message: `Your cleanse starts on ${startDate}. Until then, you can put this recipe on your plan.`,
     confirmLabel: 'Plan this recipe',
     cancelLabel: 'Not now',

@@ -36,6 +36,7 @@ async function excludeTreeNuts(page: Page): Promise<void> {
   await tapButton(page, 'Food preferences');
   await getControl(page, 'checkbox', /^Tree nuts/).tap();
   await tapButton(page, 'Back');
+  await getControl(page, 'button', 'Show hidden recipes').waitFor();
 }
 
 async function showConflictingRecipes(page: Page): Promise<void> {

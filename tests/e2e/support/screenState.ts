@@ -39,6 +39,8 @@ export async function scrollToText(page: Page, text: string): Promise<void> {
 
 export async function showScreenState(page: Page, state: ScreenState): Promise<void> {
   await openPreview(page, state.scenario, state.path);
+  // A screen shows its frame first, and may have no heading until its data has loaded.
+  await page.getByRole('heading').first().waitFor();
   await state.reach?.(page);
   await waitForStableScreen(page);
 }

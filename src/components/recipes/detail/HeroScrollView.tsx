@@ -29,6 +29,8 @@ interface HeroScrollViewProps {
 }
 
 const IMAGE_ASPECT_RATIO = 5 / 4;
+/** In a landscape window, the whole picture would leave no room for the title. */
+const MAX_IMAGE_SHARE_OF_WINDOW = 0.55;
 const BAR_FADE_DISTANCE = 60;
 
 /** Content that scrolls below a recipe's picture, under a top bar that stays legible over both. */
@@ -41,7 +43,8 @@ export function HeroScrollView({
   const colors = useThemeColors();
   const styles = useStyles();
   const statusBarHeight = useSafeAreaInsets().top;
-  const imageHeight = useWindowDimensions().width / IMAGE_ASPECT_RATIO;
+  const { width, height } = useWindowDimensions();
+  const imageHeight = Math.min(width / IMAGE_ASPECT_RATIO, height * MAX_IMAGE_SHARE_OF_WINDOW);
   const barHeight = statusBarHeight + MIN_TOUCH_SIZE + 2 * SPACING.sm;
   const opaqueBarOffset = imageHeight - barHeight - SPACING.lg;
 

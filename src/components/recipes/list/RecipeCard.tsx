@@ -8,6 +8,7 @@ import { RECIPE_LIST_STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
 import type { RecipeSummary } from '@/domain/recipeSummary';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
@@ -28,6 +29,7 @@ export function RecipeCard({
   isInFavouritesList,
 }: RecipeCardProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const category = RECIPE_CATEGORY_LABELS[recipe.category];
   const minutes = COMMON_STRINGS.minutes(recipe.prepMinutes);
   const conflict = isConflicting && RECIPE_LIST_STRINGS.conflict;
@@ -44,9 +46,9 @@ export function RecipeCard({
         onPress={openRecipe}
         style={[styles.target, isLargeText && styles.stackedTarget]}
       >
-        <RecipeThumbnail recipeId={recipe.id} size={88} />
+        <RecipeThumbnail recipeId={recipe.id} size={isNarrow ? 72 : 88} />
         <View style={styles.text}>
-          <AppText variant="subheading">{recipe.title}</AppText>
+          <AppText variant={isNarrow ? 'label' : 'subheading'}>{recipe.title}</AppText>
           <AppText variant="footnote" color="textTertiary">
             {joinDetails(category, minutes)}
           </AppText>
