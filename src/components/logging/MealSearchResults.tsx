@@ -20,16 +20,17 @@ export function MealSearchResults(groupProps: MealSearchResultsProps): ReactElem
   const search = useRecipeSearch(text);
   const matches = search?.recipes ?? [];
   const recipes = matches.filter(({ id }) => !search?.conflictingRecipeIds.has(id));
+  const shownRecipes = recipes.slice(0, MAX_RESULT_COUNT);
   return (
     <>
       <MealOptionGroup
-        title={MEAL_STRINGS.sheet.ownWords}
+        title={MEAL_STRINGS.sheet.ownWords(shownRecipes.length)}
         options={[{ recipe: null, text }]}
         {...groupProps}
       />
       <MealOptionGroup
         title={MEAL_STRINGS.sheet.results}
-        options={recipes.slice(0, MAX_RESULT_COUNT).map((recipe) => ({ recipe, text }))}
+        options={shownRecipes.map((recipe) => ({ recipe, text }))}
         {...groupProps}
       />
       {recipes.length < matches.length && (

@@ -2,7 +2,7 @@ import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal';
 import type { MealSlot } from '@/domain/mealSlot';
 import type { RecipeSummary } from '@/domain/recipeSummary';
 
-import { formatCount } from './common';
+import { formatCount, joinDetails } from './common';
 
 export const MEAL_STRINGS = {
   heading: 'Meals',
@@ -28,7 +28,12 @@ export const MEAL_STRINGS = {
     planned: 'On your plan',
     recent: 'Recent',
     results: 'Recipes',
-    ownWords: 'In your own words',
+    /** Mentions the recipes, because the keyboard can cover all of them. */
+    ownWords: (recipeCount: number) =>
+      joinDetails(
+        'Your own words',
+        recipeCount > 0 && `${formatCount(recipeCount, 'recipe')} below`,
+      ),
     hiddenRecipes: (recipeCount: number) =>
       `${formatCount(recipeCount, 'recipe')} hidden by your food preferences`,
     time: 'Time',
