@@ -2,12 +2,10 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
 import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery';
-import {
-  countCheckedItems,
-  createGroceryListEntries,
-  type GroceryListEntry,
-} from '@/domain/groceryList';
+import { countCheckedItems, type GroceryListEntry } from '@/domain/groceryList';
+import { useGroceryListEntries } from '@/hooks/queries/useGrocery';
 
 import { pageStyles } from '../layout/pageStyles';
 import { AisleHeader } from './AisleHeader';
@@ -24,6 +22,8 @@ interface GroceryListProps {
 const FOOTER_BOTTOM_PADDING = 80;
 
 export function GroceryList({ items, recipeTitles, onEdit }: GroceryListProps): ReactElement {
+  const entries = useGroceryListEntries();
+
   function renderEntry({ item: entry }: ListRenderItemInfo<GroceryListEntry>): ReactElement {
     return (
       <View style={pageStyles.column}>
@@ -44,7 +44,8 @@ export function GroceryList({ items, recipeTitles, onEdit }: GroceryListProps): 
 
   return (
     <FlashList
-      data={createGroceryListEntries(items)}
+      data={entries}
+      drawDistance={LIST_DRAW_DISTANCE}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}

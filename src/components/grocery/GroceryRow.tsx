@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
@@ -25,8 +25,7 @@ interface GroceryRowProps {
   onEdit: (item: GroceryItem) => void;
 }
 
-/** Memoised because checking one item gives every cell of the list a new entry. */
-export const GroceryRow = memo(function GroceryRow({
+export function GroceryRow({
   item,
   recipeTitles,
   isFirst,
@@ -84,7 +83,7 @@ export const GroceryRow = memo(function GroceryRow({
       </SwipeToDelete>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AISLE_LABELS } from '@/constants/strings/grocery';
-import { SPACING } from '@/constants/tokens';
+import { LIST_DRAW_DISTANCE, SPACING } from '@/constants/tokens';
 import { groupItemsByAisle } from '@/domain/groceryList';
 import type { ShoppingItem } from '@/domain/shoppingList';
 
@@ -34,6 +34,7 @@ export function ShoppingItemList({
   );
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={rows}
       keyExtractor={(row) => row.item.ingredientId}
       // Choosing a day replaces the rows; the day picker above them must stay where it is.

@@ -24,6 +24,7 @@ import type {
   RecipeTitlesById,
 } from '@/domain/grocery';
 import { createManualGroceryAddition } from '@/domain/groceryAdditions';
+import { createGroceryListEntries, type GroceryListEntry } from '@/domain/groceryList';
 import type { GroceryChange, GroceryReceipt } from '@/domain/groceryMerge';
 import { showSnackbar } from '@/store/snackbarStore';
 
@@ -34,10 +35,23 @@ import { useWrite, type Write } from './useWrite';
 const CHANGED_ROOTS = ['grocery'] as const;
 const ITEMS_QUERY_KEY = createQueryKey('grocery', 'items');
 
+function useItemsQuery<Result>(select?: (items: GroceryItem[]) => Result): Result | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ITEMS_QUERY_KEY,
+    queryFn: () => selectGroceryItems(database),
+    select,
+  }).data;
+}
+
 /** Oldest first. */
 export function useGroceryItems(): GroceryItem[] | undefined {
-  const database = useDatabase();
-  return useQuery({ queryKey: ITEMS_QUERY_KEY, queryFn: () => selectGroceryItems(database) }).data;
+  return useItemsQuery<GroceryItem[]>();
+}
+
+/** An unchanged entry keeps its identity, so that a tick renders no other cell of the list. */
+export function useGroceryListEntries(): GroceryListEntry[] | undefined {
+  return useItemsQuery(createGroceryListEntries);
 }
 
 export function useRecipeTitles(): RecipeTitlesById | undefined {

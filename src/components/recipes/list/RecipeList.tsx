@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RECIPE_LIST_STRINGS as STRINGS } from '@/constants/strings/recipes';
-import { SPACING } from '@/constants/tokens';
+import { LIST_DRAW_DISTANCE, SPACING } from '@/constants/tokens';
 import type { RecipeSummary } from '@/domain/recipeSummary';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { RecipeListFilters, RecipeListResult } from '@/hooks/useRecipeList';
@@ -41,6 +41,7 @@ export function RecipeList({
 
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       ref={listRef}
       data={recipes}
       keyExtractor={({ id }) => id}
