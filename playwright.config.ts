@@ -35,6 +35,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: 'screens.benchmark.ts',
+      timeout: 0,
+      workers: 1,
+    },
   ],
   webServer: previewUrl
     ? undefined
