@@ -1,9 +1,9 @@
 // Prints per-serving figures. Usage: npx tsx scripts/reportRecipes.ts [category]
 import { ingredientsById } from '@/content/ingredients';
 import { recipes } from '@/content/recipes';
-import { getRecipeAllergens } from '@/domain/allergens';
-import { getFatEnergyShare, getRecipeNutrition } from '@/domain/nutrition';
-import { RECIPE_CATEGORIES, type Recipe } from '@/domain/recipe';
+import { getRecipeAllergens } from '@/domain/food/allergens';
+import { getFatEnergyShare, getRecipeNutrition } from '@/domain/food/nutrition';
+import { RECIPE_CATEGORIES, type Recipe } from '@/domain/recipe/recipe';
 
 function formatRecipeLine(recipe: Recipe): string {
   const nutrition = getRecipeNutrition(recipe, ingredientsById);

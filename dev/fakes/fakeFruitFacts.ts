@@ -1,4 +1,4 @@
-import type { Facts } from '@/domain/fruitFacts';
+import type { Facts } from '@/domain/food/fruitFacts';
 import type { FruitFacts } from '@/services/fruitFacts';
 
 type NutritionTuple = [

@@ -6,7 +6,7 @@ import { upsertWeightEntry } from '@/database/repositories/weightRepository';
 import { upsertWorkoutEntry } from '@/database/repositories/workoutRepository';
 import { getCleanseDayDate, type Cleanse } from '@/domain/cleanse';
 import { addDaysToDate, type LocalDate } from '@/domain/localDate';
-import type { MealEntry } from '@/domain/meal';
+import type { MealEntry } from '@/domain/meal/meal';
 import { createIntegerSequence } from '@/domain/numbers';
 import { createDefaultSettings } from '@/domain/settings';
 import type { WorkoutEntry } from '@/domain/workout';

@@ -1,11 +1,11 @@
 import { addGroceryItems, upsertGroceryItems } from '@/database/repositories/groceryRepository';
 import { selectIngredientsById, selectRecipe } from '@/database/repositories/recipeRepository';
-import type { GroceryAddition } from '@/domain/grocery';
+import { AISLES } from '@/domain/food/ingredient';
+import type { GroceryAddition } from '@/domain/grocery/grocery';
 import {
   createManualGroceryAddition,
   createRecipeGroceryAdditions,
-} from '@/domain/groceryAdditions';
-import { AISLES } from '@/domain/ingredient';
+} from '@/domain/grocery/groceryAdditions';
 
 import type { ScenarioContext } from './scenarioContext';
 

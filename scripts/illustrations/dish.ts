@@ -1,6 +1,6 @@
 import { ingredientsById } from '@/content/ingredients';
-import { getIngredientGrams } from '@/domain/quantity';
-import type { Recipe } from '@/domain/recipe';
+import { getIngredientGrams } from '@/domain/quantity/quantity';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import { createRandom, getCyclicItem, type Random } from './graphics/random';
 import { createFood, filterByRole, getPureeColor, type Food } from './ingredients/food';

@@ -1,5 +1,5 @@
 import { recipes } from '@/content/recipes';
-import { ILLUSTRATION_FORMS, type IllustrationForm } from '@/domain/recipe';
+import { ILLUSTRATION_FORMS, type IllustrationForm } from '@/domain/recipe/recipe';
 
 import { drawRecipe } from './drawRecipe';
 import { getCyclicItem } from './graphics/random';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { recipes } from '@/content/recipes';
-import { RECIPE_CATEGORIES, type Recipe } from '@/domain/recipe';
+import { RECIPE_CATEGORIES, type Recipe } from '@/domain/recipe/recipe';
 
 import {
   getRecipeFileNames,

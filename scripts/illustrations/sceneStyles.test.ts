@@ -1,5 +1,5 @@
 import { recipes } from '@/content/recipes';
-import { RECIPE_CATEGORIES } from '@/domain/recipe';
+import { RECIPE_CATEGORIES } from '@/domain/recipe/recipe';
 
 import { assignSceneStyles, type StyledRecipe } from './sceneStyles';
 

@@ -1,4 +1,4 @@
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import { getContainerFood, getRecipeFoods, getVisibleFoods } from './dish';
 import { getColorDistance, getLuminance } from './graphics/color';

@@ -1,4 +1,4 @@
-import { RECIPE_EQUIPMENT_IDS } from '@/domain/recipe';
+import { RECIPE_EQUIPMENT_IDS } from '@/domain/recipe/recipe';
 
 import { equipmentItems } from './equipment';
 

@@ -1,10 +1,10 @@
 import { AUTHORED_MENU, createContentCatalog } from '@tests/support/planFixtures';
 
 import { CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
-import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/foodSafety';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
+import { sumNutrients } from '@/domain/food/nutrition';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { createIntegerSequence } from '@/domain/numbers';
-import { sumNutrients } from '@/domain/nutrition';
 import { getDayNotes } from '@/domain/plan/dayNotes';
 import {
   DAY_LIMITS,
@@ -15,7 +15,7 @@ import {
 } from '@/domain/plan/menuRules';
 import { findMealRecipe, getMealRecipes, type PlanRecipe } from '@/domain/plan/planCatalog';
 import { getMealsOfDay, PLAN_DAY_NUMBERS } from '@/domain/plan/planMeal';
-import { needsOnlyBasicEquipment } from '@/domain/recipe';
+import { needsOnlyBasicEquipment } from '@/domain/recipe/recipe';
 
 import { dayMenus } from './menus';
 

@@ -1,9 +1,9 @@
 import type { Article } from '@/domain/article';
 import type { EquipmentItem } from '@/domain/equipment';
+import type { Ingredient, IngredientsById } from '@/domain/food/ingredient';
+import { getRecipeNutrition } from '@/domain/food/nutrition';
 import type { DayGuideline } from '@/domain/guideline';
-import type { Ingredient, IngredientsById } from '@/domain/ingredient';
-import { getRecipeNutrition } from '@/domain/nutrition';
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import type { TableRow } from './insertRows';
 

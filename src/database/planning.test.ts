@@ -6,7 +6,7 @@ import {
 import { createTestDatabase } from '@tests/support/testDatabase';
 
 import * as content from '@/content';
-import type { FoodPreferences } from '@/domain/foodPreferences';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
 import { parseLocalDate } from '@/domain/localDate';
 import { hasFittingRecipe } from '@/domain/plan/planCatalog';
 import { applyMealChoice, getMealsOfDay, type PlanMeal } from '@/domain/plan/planMeal';

@@ -1,5 +1,5 @@
 import { isCleanseOpen, type Cleanse } from '@/domain/cleanse';
-import { DEFAULT_FOOD_PREFERENCES, fitsPreferences } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES, fitsPreferences } from '@/domain/food/foodPreferences';
 import type { LocalDate } from '@/domain/localDate';
 import { buildDefaultPlan, updatePlan } from '@/domain/plan/buildPlan';
 import { createPlanCatalog } from '@/domain/plan/planCatalog';

@@ -1,4 +1,4 @@
-import type { MealSlot } from './mealSlot';
+import type { MealSlot } from '@/domain/meal/mealSlot';
 
 export interface MenuMeal {
   slot: MealSlot;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { FoodPreferences } from '@/domain/foodPreferences';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
 
 import { useFoodPreferences, useSaveFoodPreferences } from './queries/useFoodPreferences';
 

@@ -1,6 +1,6 @@
-import type { RecipeCategory } from '@/domain/recipe';
-import { filterRecipes, type FilteredRecipes } from '@/domain/recipeFilter';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeCategory } from '@/domain/recipe/recipe';
+import { filterRecipes, type FilteredRecipes } from '@/domain/recipe/recipeFilter';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 import { useFavouriteRecipeIds } from './queries/useFavourites';
 import { useRecipeSearch } from './useRecipeSearch';

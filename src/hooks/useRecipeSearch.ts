@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { fitsPreferences } from '@/domain/foodPreferences';
-import type { IngredientsById } from '@/domain/ingredient';
+import { fitsPreferences } from '@/domain/food/foodPreferences';
+import type { IngredientsById } from '@/domain/food/ingredient';
 import {
   createRecipeSearchIndex,
   searchRecipes,
   type RecipeSearchIndex,
-} from '@/domain/recipeSearch';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+} from '@/domain/recipe/recipeSearch';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { useFoodPreferences } from './queries/useFoodPreferences';
 import { useIngredientsById, useRecipes } from './queries/useRecipes';

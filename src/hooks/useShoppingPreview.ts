@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import type { Cleanse } from '@/domain/cleanse';
-import { getFirstUpcomingDayNumber } from '@/domain/plan/planMeal';
 import {
   getDefaultDayNumbers,
   getShoppingDays,
   sumServings,
   type ShoppingDay,
-} from '@/domain/shoppingDays';
-import { createShoppingList, type ShoppingItem } from '@/domain/shoppingList';
+} from '@/domain/grocery/shoppingDays';
+import { createShoppingList, type ShoppingItem } from '@/domain/grocery/shoppingList';
+import { getFirstUpcomingDayNumber } from '@/domain/plan/planMeal';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 import { useCurrentDate } from '@/store/calendarStore';
 

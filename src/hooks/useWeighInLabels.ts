@@ -3,7 +3,7 @@ import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { getCleanseDayNumber, getCleanseWindow, type Cleanse } from '@/domain/cleanse';
 import { isDateInRange, type LocalDate } from '@/domain/localDate';
 import { isSameYear } from '@/domain/regionFormat';
-import { getLeadInStartDate } from '@/domain/weightRange';
+import { getLeadInStartDate } from '@/domain/weight/weightRange';
 import { useCurrentDate } from '@/store/calendarStore';
 
 import { useRegionFormat } from './useRegionFormat';

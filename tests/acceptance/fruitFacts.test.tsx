@@ -6,7 +6,7 @@ import { advanceTime, pressButton, settleApp } from '@tests/support/userActions'
 
 import { upsertCachedFacts } from '@/database/repositories/fruitFactsRepository';
 import { eraseUserTables } from '@/database/userTables';
-import type { Facts } from '@/domain/fruitFacts';
+import type { Facts } from '@/domain/food/fruitFacts';
 import type { FruitFacts } from '@/services/fruitFacts';
 
 const UNAVAILABLE_TEXT = 'Nutrition facts unavailable';

@@ -6,7 +6,7 @@ import { enterText, pressButton, pressControl } from '@tests/support/userActions
 import type { Transaction } from '@/database/database';
 import { replanUpcomingDays } from '@/database/planning';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
-import type { FoodPreferences } from '@/domain/foodPreferences';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
 import { parseLocalDate } from '@/domain/localDate';
 
 /** In no authored menu, because it has grapefruit. */

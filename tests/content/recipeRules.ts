@@ -1,13 +1,13 @@
 import { ingredientsById } from '@/content/ingredients';
 import { recipes } from '@/content/recipes';
-import { getIngredient, WATER_INGREDIENT_ID } from '@/domain/ingredient';
+import { getIngredient, WATER_INGREDIENT_ID } from '@/domain/food/ingredient';
 import {
   hasIngredient,
   isDrink,
   type Recipe,
   type RecipeCategory,
   type RecipeIngredient,
-} from '@/domain/recipe';
+} from '@/domain/recipe/recipe';
 
 import { findIngredientMentions } from './ingredientMentions';
 

@@ -1,7 +1,7 @@
 import type { Cleanse } from '@/domain/cleanse';
 import { parseLocalDate } from '@/domain/localDate';
-import type { MealEntry } from '@/domain/meal';
-import type { WeightEntry } from '@/domain/weight';
+import type { MealEntry } from '@/domain/meal/meal';
+import type { WeightEntry } from '@/domain/weight/weight';
 
 /** An active cleanse that starts on 2027-03-01, so that day N is March N. */
 export function createCleanse(fields: Partial<Cleanse> = {}): Cleanse {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { upsertGroceryItems } from '@/database/repositories/groceryRepository';
-import type { GroceryItem } from '@/domain/grocery';
+import type { GroceryItem } from '@/domain/grocery/grocery';
 import type { Services } from '@/services/services';
 
 import { createGroceryItem } from './groceryFixtures';

@@ -1,5 +1,5 @@
-import type { GroceryAddition, GroceryItem } from '@/domain/grocery';
-import type { GroceryItemContext } from '@/domain/groceryMerge';
+import type { GroceryAddition, GroceryItem } from '@/domain/grocery/grocery';
+import type { GroceryItemContext } from '@/domain/grocery/groceryMerge';
 
 const CREATED_AT = '2027-03-01T09:00:00.000Z';
 

@@ -2,7 +2,7 @@ import type { Transaction } from '@/database/database';
 import { selectNewestCleanse } from '@/database/repositories/cleanseRepository';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
 import { replacePlanDays } from '@/database/repositories/planRepository';
-import { DEFAULT_FOOD_PREFERENCES } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES } from '@/domain/food/foodPreferences';
 
 /** Replaces a day of the newest cleanse, so that a test does not depend on the authored menu. */
 export async function planRecipes(

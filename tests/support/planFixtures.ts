@@ -1,10 +1,10 @@
 import { createRecipe } from '@tests/content/createRecipe';
 
 import { dayGuidelines, ingredients, recipes } from '@/content';
-import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/foodPreferences';
-import { LIMITED_FOOD_IDS, type LimitedFoodAmounts } from '@/domain/foodSafety';
-import type { MealSlot } from '@/domain/mealSlot';
-import { getRecipeNutrition, sumNutrients, type NutrientTotals } from '@/domain/nutrition';
+import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/food/foodPreferences';
+import { LIMITED_FOOD_IDS, type LimitedFoodAmounts } from '@/domain/food/foodSafety';
+import { getRecipeNutrition, sumNutrients, type NutrientTotals } from '@/domain/food/nutrition';
+import type { MealSlot } from '@/domain/meal/mealSlot';
 import { createPlanCatalog, type PlanCatalog, type PlanRecipe } from '@/domain/plan/planCatalog';
 import type { PlanMeal } from '@/domain/plan/planMeal';
 

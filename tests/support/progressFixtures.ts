@@ -1,7 +1,7 @@
 import type { Transaction } from '@/database/database';
 import { upsertWeightEntry } from '@/database/repositories/weightRepository';
 import { parseLocalDate } from '@/domain/localDate';
-import type { WeightSample } from '@/domain/weightSeries';
+import type { WeightSample } from '@/domain/weight/weightSeries';
 
 /** Date to weight in kg, oldest first. */
 type WeightsByDate = Record<string, number>;

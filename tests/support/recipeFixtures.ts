@@ -1,6 +1,6 @@
 import type { Transaction } from '@/database/database';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
-import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/food/foodPreferences';
 
 export const PORRIDGE_ID = 'raspberry-buckwheat-porridge';
 export const RECIPE_LIST_URL = '/(recipes)/recipes';

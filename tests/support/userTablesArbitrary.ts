@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 
 import type { TableRow } from '@/database/insertRows';
 import type { UserTables } from '@/database/userTables';
-import { AISLES, ALLERGENS } from '@/domain/ingredient';
+import { AISLES, ALLERGENS } from '@/domain/food/ingredient';
 import { addDaysToDate, parseLocalDate } from '@/domain/localDate';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { REMINDER_KINDS } from '@/domain/reminder';
 import { THEME_PREFERENCES, UNIT_SYSTEMS } from '@/domain/settings';
-import { STORED_WEIGHT_KG_RANGE } from '@/domain/weight';
+import { STORED_WEIGHT_KG_RANGE } from '@/domain/weight/weight';
 import { WORKOUT_TYPES } from '@/domain/workout';
 import type { SqlValue } from '@/services/sqliteDriver';
 

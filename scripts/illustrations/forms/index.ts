@@ -1,4 +1,4 @@
-import type { IllustrationForm } from '@/domain/recipe';
+import type { IllustrationForm } from '@/domain/recipe/recipe';
 
 import type { Dish } from '../dish';
 import type { Utensil } from '../scene/tableware';

@@ -6,8 +6,8 @@ import {
   type Coordinate,
 } from '@/domain/chartGeometry';
 import type { UnitSystem } from '@/domain/settings';
-import { convertFromKilograms } from '@/domain/weight';
-import type { WeightPoint } from '@/domain/weightSeries';
+import { convertFromKilograms } from '@/domain/weight/weight';
+import type { WeightPoint } from '@/domain/weight/weightSeries';
 
 import { createPlotArea, type AxisLabel, type PlotArea } from './chartLayout';
 

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ROUTES } from '@/constants/routes';
 import { COMMON_STRINGS, joinDetails } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 import { ListRow } from './ListRow';
 import { RecipeThumbnail } from './RecipeThumbnail';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import { UNIT_SYSTEMS, type UnitSystem } from '@/domain/settings';
-import { WEIGHT_UNITS } from '@/domain/weight';
+import { WEIGHT_UNITS } from '@/domain/weight/weight';
 
 import { SegmentedControl } from './SegmentedControl';
 

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/tokens';
-import type { GroceryChange } from '@/domain/groceryMerge';
+import type { GroceryChange } from '@/domain/grocery/groceryMerge';
 import { useGroceryForm } from '@/hooks/forms/useGroceryForm';
 import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useAddManualGroceryItem } from '@/hooks/queries/useGrocery';

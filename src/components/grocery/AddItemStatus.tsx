@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { SPACING } from '@/constants/tokens';
-import { formatGroceryQuantity } from '@/domain/groceryList';
-import type { GroceryChange } from '@/domain/groceryMerge';
+import { formatGroceryQuantity } from '@/domain/grocery/groceryList';
+import type { GroceryChange } from '@/domain/grocery/groceryMerge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from '../common/AppText';

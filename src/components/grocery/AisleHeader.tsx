@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { AISLE_LABELS, GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { SPACING, type ColorToken } from '@/constants/tokens';
-import type { Aisle } from '@/domain/ingredient';
+import type { Aisle } from '@/domain/food/ingredient';
 
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ROUTES } from '@/constants/routes';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { AISLE_LABELS, GROCERY_STRINGS } from '@/constants/strings/grocery';
-import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery';
+import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery/grocery';
 import { useGroceryForm } from '@/hooks/forms/useGroceryForm';
 import { useSubmitForm } from '@/hooks/forms/useSubmitForm';
 import { useDeleteGroceryItem, useEditGroceryItem } from '@/hooks/queries/useGrocery';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { SPACING } from '@/constants/tokens';
-import type { GroceryItem } from '@/domain/grocery';
+import type { GroceryItem } from '@/domain/grocery/grocery';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
-import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery';
-import { countCheckedItems, type GroceryListEntry } from '@/domain/groceryList';
+import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery/grocery';
+import { countCheckedItems, type GroceryListEntry } from '@/domain/grocery/groceryList';
 import { useGroceryListEntries } from '@/hooks/queries/useGrocery';
 
 import { pageStyles } from '../layout/pageStyles';

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { TAB_TITLES } from '@/constants/strings/common';
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
-import type { GroceryItem } from '@/domain/grocery';
-import { countCheckedItems } from '@/domain/groceryList';
+import type { GroceryItem } from '@/domain/grocery/grocery';
+import { countCheckedItems } from '@/domain/grocery/groceryList';
 import { useGroceryItems, useRecipeTitles } from '@/hooks/queries/useGrocery';
 
 import { IconButton } from '../common/IconButton';

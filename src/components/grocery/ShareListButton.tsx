@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AISLE_LABELS, GROCERY_STRINGS } from '@/constants/strings/grocery';
-import type { GroceryItem } from '@/domain/grocery';
-import { formatGroceryListText } from '@/domain/groceryList';
+import type { GroceryItem } from '@/domain/grocery/grocery';
+import { formatGroceryListText } from '@/domain/grocery/groceryList';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { showSnackbar } from '@/store/snackbarStore';

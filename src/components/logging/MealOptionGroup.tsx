@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { COMMON_STRINGS, joinDetails, RECIPE_CATEGORY_LABELS } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import { isSameFood, type MealFood } from '@/domain/mealOptions';
+import { isSameFood, type MealFood } from '@/domain/meal/mealOptions';
 
 import { GroupLabel } from '../common/GroupLabel';
 import { OptionRow } from '../common/OptionRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import type { MealFood } from '@/domain/mealOptions';
+import type { MealFood } from '@/domain/meal/mealOptions';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';
 
 import { AppText } from '../common/AppText';

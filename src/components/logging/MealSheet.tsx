@@ -6,7 +6,7 @@ import { MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
 import { SPACING } from '@/constants/tokens';
 import { getCleanseDayNumber } from '@/domain/cleanse';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { useMealForm, type MealFormOptions } from '@/hooks/forms/useMealForm';
 import { useDeleteMeal } from '@/hooks/queries/useMeals';
 import { useCleanseDayLabel } from '@/hooks/useCleanseDayLabel';

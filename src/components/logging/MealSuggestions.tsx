@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import { getRecentFoods, isSameFood, type MealFood } from '@/domain/mealOptions';
-import type { MealSlot } from '@/domain/mealSlot';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import { getRecentFoods, isSameFood, type MealFood } from '@/domain/meal/mealOptions';
+import type { MealSlot } from '@/domain/meal/mealSlot';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useRecentMeals } from '@/hooks/queries/useMeals';
 import { usePlannedMeals } from '@/hooks/queries/usePlannedMeals';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';

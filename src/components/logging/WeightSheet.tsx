@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
-import { stepWeightInput, WEIGHT_UNITS } from '@/domain/weight';
+import { stepWeightInput, WEIGHT_UNITS } from '@/domain/weight/weight';
 import { useWeightForm, type WeightFormOptions } from '@/hooks/forms/useWeightForm';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useDeleteWeight } from '@/hooks/queries/useWeights';

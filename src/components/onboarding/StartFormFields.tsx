@@ -6,7 +6,7 @@ import { ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import { getLatestStartDate } from '@/domain/cleanse';
 import type { UnitSystem } from '@/domain/settings';
-import { convertWeightInput, WEIGHT_UNITS } from '@/domain/weight';
+import { convertWeightInput, WEIGHT_UNITS } from '@/domain/weight/weight';
 import type { StartFormValues } from '@/hooks/forms/useStartForm';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCurrentDate } from '@/store/calendarStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { hasFittingRecipe } from '@/domain/plan/planCatalog';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { useFoodPreferences } from '@/hooks/queries/useFoodPreferences';
 import { usePlanMeals } from '@/hooks/queries/usePlan';
 import { usePlanCalendar } from '@/hooks/queries/usePlanCalendar';

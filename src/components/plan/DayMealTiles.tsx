@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import { SPACING } from '@/constants/tokens';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
-import type { PlannedMeal } from '@/domain/plannedMeal';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
+import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
+import { sumNutrients } from '@/domain/food/nutrition';
 import { sumValues } from '@/domain/numbers';
-import { sumNutrients } from '@/domain/nutrition';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
 import { FigureCard } from '../common/FigureCard';

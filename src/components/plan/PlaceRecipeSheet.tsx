@@ -7,7 +7,7 @@ import { CLEANSE_DAY_COUNT } from '@/domain/cleanse';
 import { getDayNotes } from '@/domain/plan/dayNotes';
 import { findMealRecipe, type PlanCatalog } from '@/domain/plan/planCatalog';
 import { applyMealChoice, getMealsOfDay, type PlanMeal } from '@/domain/plan/planMeal';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { usePlanCalendar } from '@/hooks/queries/usePlanCalendar';
 import { useChoosePlanMeal } from '@/hooks/queries/usePlanWrites';
 import { useRegionFormat } from '@/hooks/useRegionFormat';

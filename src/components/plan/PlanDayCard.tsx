@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/tokens';
 import type { GuidelineHeading } from '@/domain/guideline';
 import type { LocalDate } from '@/domain/localDate';
 import { sumValues } from '@/domain/numbers';
-import type { PlannedMeal } from '@/domain/plannedMeal';
+import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { createThemedStyles } from '@/hooks/useTheme';
 

@@ -4,7 +4,7 @@ import { joinDetails, MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import type { PlanMeal } from '@/domain/plan/planMeal';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';

@@ -8,7 +8,7 @@ import { createMealContext } from '@/domain/plan/mealContext';
 import type { PlanCatalog } from '@/domain/plan/planCatalog';
 import type { PlanMeal } from '@/domain/plan/planMeal';
 import { rankAlternatives } from '@/domain/plan/rankRecipes';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { usePlanCalendar } from '@/hooks/queries/usePlanCalendar';
 import { useChoosePlanMeal } from '@/hooks/queries/usePlanWrites';
 import { useRecipeSearch } from '@/hooks/useRecipeSearch';

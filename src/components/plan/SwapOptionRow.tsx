@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { COMMON_STRINGS, joinDetails } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 import { Icon } from '../common/Icon';

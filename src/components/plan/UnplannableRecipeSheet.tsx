@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { ROUTES } from '@/constants/routes';
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
-import { getRecipeConflicts, type FoodPreferences } from '@/domain/foodPreferences';
-import type { IngredientsById } from '@/domain/ingredient';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import { getRecipeConflicts, type FoodPreferences } from '@/domain/food/foodPreferences';
+import type { IngredientsById } from '@/domain/food/ingredient';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { useSheet } from '@/hooks/useSheet';
 
 import { AppText } from '../common/AppText';

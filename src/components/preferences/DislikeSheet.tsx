@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
-import { getGroceryName } from '@/domain/groceryNames';
-import type { Ingredient, IngredientsById } from '@/domain/ingredient';
-import { getCommonlyDislikedIngredients, searchIngredients } from '@/domain/ingredientSearch';
+import type { Ingredient, IngredientsById } from '@/domain/food/ingredient';
+import { getCommonlyDislikedIngredients, searchIngredients } from '@/domain/food/ingredientSearch';
+import { getGroceryName } from '@/domain/grocery/groceryNames';
 import { useSheet } from '@/hooks/useSheet';
 
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { FOOD_PREFERENCES_STRINGS } from '@/constants/strings/foodPreferences';
-import { getGroceryName } from '@/domain/groceryNames';
-import type { IngredientsById } from '@/domain/ingredient';
+import type { IngredientsById } from '@/domain/food/ingredient';
+import { getGroceryName } from '@/domain/grocery/groceryNames';
 import { toggleValue } from '@/domain/toggleValue';
 
 import { Chip } from '../common/Chip';

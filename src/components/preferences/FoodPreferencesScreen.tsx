@@ -10,8 +10,8 @@ import {
   fitsPreferences,
   HOUSEHOLD_SIZE_RANGE,
   OWNABLE_EQUIPMENT_IDS,
-} from '@/domain/foodPreferences';
-import { ALLERGENS } from '@/domain/ingredient';
+} from '@/domain/food/foodPreferences';
+import { ALLERGENS } from '@/domain/food/ingredient';
 import { toggleValue } from '@/domain/toggleValue';
 import { useIngredientsById, useRecipes } from '@/hooks/queries/useRecipes';
 import { useFoodPreferencesEditor } from '@/hooks/useFoodPreferencesEditor';

@@ -14,7 +14,7 @@ import {
   getLastLoggableDayNumber,
 } from '@/domain/cleanse';
 import type { CleanseStatistics } from '@/domain/cleanseStatistics';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { useCardWidth } from '@/hooks/useCardWidth';
 import { createThemedStyles, useThemeColors } from '@/hooks/useTheme';
 import { useCurrentDate } from '@/store/calendarStore';

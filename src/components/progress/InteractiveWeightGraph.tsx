@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Cleanse } from '@/domain/cleanse';
-import { findNearestPoint, type WeightPoint } from '@/domain/weightSeries';
+import { findNearestPoint, type WeightPoint } from '@/domain/weight/weightSeries';
 
 import { GraphScrubber } from '../charts/GraphScrubber';
 import type { WeightPlot } from '../charts/weightPlot';

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import type { Cleanse } from '@/domain/cleanse';
-import type { WeightEntry } from '@/domain/weight';
-import type { WeightRangeSelection } from '@/domain/weightRange';
+import type { WeightEntry } from '@/domain/weight/weight';
+import type { WeightRangeSelection } from '@/domain/weight/weightRange';
 import { useCleanseStatistics, useWeightHistory } from '@/hooks/queries/useProgress';
 
 import { ScrollContent } from '../layout/ScrollContent';

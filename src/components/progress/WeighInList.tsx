@@ -6,7 +6,7 @@ import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { RADII, SPACING } from '@/constants/tokens';
 import type { Cleanse } from '@/domain/cleanse';
 import type { DateRange } from '@/domain/localDate';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 import { useWeighIns } from '@/hooks/queries/useProgress';
 import { createThemedStyles } from '@/hooks/useTheme';
 

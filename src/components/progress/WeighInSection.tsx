@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ROUTES } from '@/constants/routes';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 import type { WeightHistory } from '@/hooks/queries/useProgress';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { PROGRESS_STRINGS, WEIGHT_RANGE_LABELS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
-import { WEIGHT_RANGES, type WeightRangeSelection } from '@/domain/weightRange';
+import { WEIGHT_RANGES, type WeightRangeSelection } from '@/domain/weight/weightRange';
 import type { WeightHistory } from '@/hooks/queries/useProgress';
 
 import { Card } from '../common/Card';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { RADII, SPACING } from '@/constants/tokens';
-import { formatWeight } from '@/domain/weight';
+import { formatWeight } from '@/domain/weight/weight';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { createThemedStyles } from '@/hooks/useTheme';
 

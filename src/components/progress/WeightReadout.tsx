@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
 import type { Cleanse } from '@/domain/cleanse';
-import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight';
-import type { WeightSample } from '@/domain/weightSeries';
+import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight/weight';
+import type { WeightSample } from '@/domain/weight/weightSeries';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useWeighInLabels } from '@/hooks/useWeighInLabels';
 

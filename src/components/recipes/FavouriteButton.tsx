@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RECIPE_LIST_STRINGS } from '@/constants/strings/recipes';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useIsFavourite, useSetFavourite } from '@/hooks/queries/useFavourites';
 import { useServices } from '@/hooks/useServices';
 import { showSnackbar } from '@/store/snackbarStore';

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/constants/strings/common';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
-import type { Ingredient } from '@/domain/ingredient';
-import { formatIngredientQuantity, getIngredientDisplayName } from '@/domain/quantityFormat';
-import type { RecipeIngredient } from '@/domain/recipe';
+import type { Ingredient } from '@/domain/food/ingredient';
+import {
+  formatIngredientQuantity,
+  getIngredientDisplayName,
+} from '@/domain/quantity/quantityFormat';
+import type { RecipeIngredient } from '@/domain/recipe/recipe';
 import { capitalizeFirstLetter } from '@/domain/text';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

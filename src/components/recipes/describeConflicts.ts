@@ -1,7 +1,7 @@
 import { ALLERGEN_LABELS, EQUIPMENT_LABELS } from '@/constants/strings/common';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
-import type { RecipeConflicts } from '@/domain/foodPreferences';
-import { getIngredient, type IngredientsById } from '@/domain/ingredient';
+import type { RecipeConflicts } from '@/domain/food/foodPreferences';
+import { getIngredient, type IngredientsById } from '@/domain/food/ingredient';
 
 const STRINGS = RECIPE_STRINGS.conflict;
 

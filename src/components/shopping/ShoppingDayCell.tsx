@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SHOPPING_DAY_STATUS_LABELS, SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/tokens';
-import type { ShoppingDay } from '@/domain/shoppingDays';
+import type { ShoppingDay } from '@/domain/grocery/shoppingDays';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';

@@ -10,9 +10,9 @@ import {
   getCleanseDayDate,
   getCleanseWeekNumber,
 } from '@/domain/cleanse';
+import type { ShoppingDay } from '@/domain/grocery/shoppingDays';
 import { getStartOfDate, type LocalDate } from '@/domain/localDate';
 import { createIntegerSequence } from '@/domain/numbers';
-import type { ShoppingDay } from '@/domain/shoppingDays';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
 import { AppText } from '../common/AppText';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SHOPPING_DAY_STATUS_LABELS, SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { SPACING } from '@/constants/tokens';
 import { CLEANSE_DAY_COUNT, DAYS_PER_WEEK } from '@/domain/cleanse';
+import { getUnshoppedDayNumbers, type ShoppingDayStatus } from '@/domain/grocery/shoppingDays';
 import type { LocalDate } from '@/domain/localDate';
-import { getUnshoppedDayNumbers, type ShoppingDayStatus } from '@/domain/shoppingDays';
 import { toggleValue } from '@/domain/toggleValue';
 import type { ShoppingPreview } from '@/hooks/useShoppingPreview';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AISLE_LABELS } from '@/constants/strings/grocery';
 import { LIST_DRAW_DISTANCE, SPACING } from '@/constants/tokens';
-import { groupItemsByAisle } from '@/domain/groceryList';
-import type { ShoppingItem } from '@/domain/shoppingList';
+import { groupItemsByAisle } from '@/domain/grocery/groceryList';
+import type { ShoppingItem } from '@/domain/grocery/shoppingList';
 
 import { GroupLabel } from '../common/GroupLabel';
 import { pageStyles } from '../layout/pageStyles';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { joinDetails } from '@/constants/strings/common';
 import { SHOPPING_STRINGS } from '@/constants/strings/shopping';
 import { RADII } from '@/constants/tokens';
-import type { ShoppingItem } from '@/domain/shoppingList';
+import type { ShoppingItem } from '@/domain/grocery/shoppingList';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { CheckMark } from '../common/CheckMark';

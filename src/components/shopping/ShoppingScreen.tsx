@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ROUTES } from '@/constants/routes';
 import { SHOPPING_STRINGS } from '@/constants/strings/shopping';
-import { isCheckedByDefault } from '@/domain/shoppingList';
+import { isCheckedByDefault } from '@/domain/grocery/shoppingList';
 import { useOpenCleanse } from '@/hooks/queries/useCleanses';
 import { useAddPlanToGroceryList } from '@/hooks/queries/useShopping';
 import { useOpenTab } from '@/hooks/useOpenTab';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ROUTES } from '@/constants/routes';
 import { formatDayNumbers, SHOPPING_STRINGS } from '@/constants/strings/shopping';
-import { getRemainingDays } from '@/domain/shoppingDays';
+import { getRemainingDays } from '@/domain/grocery/shoppingDays';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import type { ShoppingPreview } from '@/hooks/useShoppingPreview';
 

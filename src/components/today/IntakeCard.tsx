@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { RADII, SPACING } from '@/constants/tokens';
-import { DAILY_VALUES } from '@/domain/dailyValues';
-import { getDayIntake } from '@/domain/dayMeals';
+import { DAILY_VALUES } from '@/domain/food/dailyValues';
+import { getDayIntake } from '@/domain/meal/dayMeals';
 import { useLoggedMeals } from '@/hooks/queries/useMeals';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { createThemedStyles, useThemeColors } from '@/hooks/useTheme';

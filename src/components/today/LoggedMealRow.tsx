@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { joinDetails, MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import { getMealTitle, type LoggedMeal } from '@/domain/meal';
+import { getMealTitle, type LoggedMeal } from '@/domain/meal/meal';
 import { useDeleteMeal, useSaveMeal } from '@/hooks/queries/useMeals';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 

@@ -7,8 +7,8 @@ import { ROUTES } from '@/constants/routes';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { getCleanseDayNumber, isCleanseOpen } from '@/domain/cleanse';
-import { findFirstEmptySlot, getDayMealRows } from '@/domain/dayMeals';
-import type { LoggedMeal } from '@/domain/meal';
+import { findFirstEmptySlot, getDayMealRows } from '@/domain/meal/dayMeals';
+import type { LoggedMeal } from '@/domain/meal/meal';
 import { useLoggedMeals } from '@/hooks/queries/useMeals';
 import { usePlannedMeals } from '@/hooks/queries/usePlannedMeals';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { joinDetails, MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { MEAL_STRINGS } from '@/constants/strings/meals';
-import { getDefaultMealTime } from '@/domain/meal';
-import type { PlannedMeal } from '@/domain/plannedMeal';
+import { getDefaultMealTime } from '@/domain/meal/meal';
+import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 import { useSaveMeal } from '@/hooks/queries/useMeals';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';

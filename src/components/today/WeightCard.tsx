@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
-import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight';
+import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight/weight';
 import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useLatestWeight } from '@/hooks/queries/useWeights';
 

@@ -1,6 +1,6 @@
-import type { Allergen } from '@/domain/ingredient';
-import type { MealSlot } from '@/domain/mealSlot';
-import type { RecipeCategory, RecipeEquipmentId } from '@/domain/recipe';
+import type { Allergen } from '@/domain/food/ingredient';
+import type { MealSlot } from '@/domain/meal/mealSlot';
+import type { RecipeCategory, RecipeEquipmentId } from '@/domain/recipe/recipe';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

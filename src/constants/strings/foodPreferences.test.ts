@@ -1,4 +1,4 @@
-import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/food/foodPreferences';
 
 import { formatPreferencesSummary } from './foodPreferences';
 

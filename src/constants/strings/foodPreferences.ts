@@ -2,8 +2,8 @@ import {
   OWNABLE_EQUIPMENT_IDS,
   type FoodPreferences,
   type OwnableEquipmentId,
-} from '@/domain/foodPreferences';
-import type { Allergen } from '@/domain/ingredient';
+} from '@/domain/food/foodPreferences';
+import type { Allergen } from '@/domain/food/ingredient';
 import { capitalizeFirstLetter } from '@/domain/text';
 
 import { ALLERGEN_LABELS, EQUIPMENT_LABELS, formatCount, joinDetails } from './common';

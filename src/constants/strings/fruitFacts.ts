@@ -1,4 +1,4 @@
-import type { FruitNutrientKey } from '@/domain/fruitFacts';
+import type { FruitNutrientKey } from '@/domain/food/fruitFacts';
 
 export const FRUIT_NUTRIENT_LABELS: Record<FruitNutrientKey, string> = {
   calories: 'Calories',

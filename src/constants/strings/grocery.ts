@@ -1,5 +1,5 @@
-import { MAX_GROCERY_NAME_LENGTH } from '@/domain/grocery';
-import type { Aisle } from '@/domain/ingredient';
+import type { Aisle } from '@/domain/food/ingredient';
+import { MAX_GROCERY_NAME_LENGTH } from '@/domain/grocery/grocery';
 
 import { formatCount } from './common';
 

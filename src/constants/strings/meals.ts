@@ -1,6 +1,6 @@
-import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal';
-import type { MealSlot } from '@/domain/mealSlot';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import { MAX_MEAL_TEXT_LENGTH } from '@/domain/meal/meal';
+import type { MealSlot } from '@/domain/meal/mealSlot';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 import { formatCount, joinDetails } from './common';
 

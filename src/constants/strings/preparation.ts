@@ -1,4 +1,4 @@
-import type { AdvancePreparation } from '@/domain/recipe';
+import type { AdvancePreparation } from '@/domain/recipe/recipe';
 
 const METHOD_VERBS: Record<AdvancePreparation['method'], string> = {
   soak: 'Soak',

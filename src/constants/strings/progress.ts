@@ -1,9 +1,9 @@
 import { CLEANSE_DAY_COUNT, type CleanseStatus } from '@/domain/cleanse';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import type { UnitSystem } from '@/domain/settings';
-import { formatWeightChange, WEIGHT_UNITS } from '@/domain/weight';
-import type { WeightRange } from '@/domain/weightRange';
-import { TREND_DAY_COUNT } from '@/domain/weightSeries';
+import { formatWeightChange, WEIGHT_UNITS } from '@/domain/weight/weight';
+import type { WeightRange } from '@/domain/weight/weightRange';
+import { TREND_DAY_COUNT } from '@/domain/weight/weightSeries';
 
 import { COMMON_STRINGS, formatCount } from './common';
 

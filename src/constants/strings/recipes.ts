@@ -1,7 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import type { SafetyNoteId } from '@/domain/foodSafety';
-import type { RecipeCategory } from '@/domain/recipe';
+import type { SafetyNoteId } from '@/domain/food/foodSafety';
+import type { RecipeCategory } from '@/domain/recipe/recipe';
 
 import { formatCount } from './common';
 import { MEAL_STRINGS } from './meals';

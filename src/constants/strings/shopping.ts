@@ -1,4 +1,4 @@
-import type { ShoppingDayStatus } from '@/domain/shoppingDays';
+import type { ShoppingDayStatus } from '@/domain/grocery/shoppingDays';
 
 import { formatCount } from './common';
 

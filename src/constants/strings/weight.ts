@@ -1,5 +1,5 @@
 import type { UnitSystem } from '@/domain/settings';
-import { WEIGHT_INPUT_RANGES, WEIGHT_UNITS } from '@/domain/weight';
+import { WEIGHT_INPUT_RANGES, WEIGHT_UNITS } from '@/domain/weight/weight';
 
 export const WEIGHT_STRINGS = {
   label: 'Weight',

@@ -1,5 +1,5 @@
-import type { Ingredient } from '@/domain/ingredient';
-import type { RecipeCategory } from '@/domain/recipe';
+import type { Ingredient } from '@/domain/food/ingredient';
+import type { RecipeCategory } from '@/domain/recipe/recipe';
 
 import { describeDailyValue, formatRichestRecipes } from './createNutrientArticles';
 

@@ -1,8 +1,8 @@
 import type { Article } from '@/domain/article';
-import { DAILY_VALUES, type DailyValue, type DailyValueKey } from '@/domain/dailyValues';
-import type { IngredientsById } from '@/domain/ingredient';
-import { getRecipeNutrition } from '@/domain/nutrition';
-import type { Recipe } from '@/domain/recipe';
+import { DAILY_VALUES, type DailyValue, type DailyValueKey } from '@/domain/food/dailyValues';
+import type { IngredientsById } from '@/domain/food/ingredient';
+import { getRecipeNutrition } from '@/domain/food/nutrition';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import { createArticles, formatBulletList, type ArticleDraft } from './createArticles';
 

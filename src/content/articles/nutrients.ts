@@ -1,6 +1,6 @@
 import { ingredientsById } from '@/content/ingredients';
 import { recipes } from '@/content/recipes';
-import { DAILY_VALUES, IODINE_DAILY_VALUE } from '@/domain/dailyValues';
+import { DAILY_VALUES, IODINE_DAILY_VALUE } from '@/domain/food/dailyValues';
 
 import {
   createNutrientArticles,

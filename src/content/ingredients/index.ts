@@ -1,4 +1,4 @@
-import type { Ingredient, IngredientsById } from '@/domain/ingredient';
+import type { Ingredient, IngredientsById } from '@/domain/food/ingredient';
 
 import { fruitIngredients } from './fruits';
 import { leafyIngredients } from './greens';

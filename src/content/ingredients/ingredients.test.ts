@@ -1,6 +1,6 @@
-import { getIngredient } from '@/domain/ingredient';
-import { FOOD_LIMITS, SPROUT_INGREDIENT_IDS } from '@/domain/foodSafety';
-import { getUnitFamily, UNITS } from '@/domain/quantity';
+import { FOOD_LIMITS, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
+import { getIngredient } from '@/domain/food/ingredient';
+import { getUnitFamily, UNITS } from '@/domain/quantity/quantity';
 import { FORBIDDEN_FOOD_PATTERN } from '@tests/content/forbiddenFoods';
 import { findDuplicates } from '@tests/content/recipeRules';
 

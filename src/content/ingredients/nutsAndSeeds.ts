@@ -1,5 +1,5 @@
 // Nutrients and gram weights: USDA National Nutrient Database for Standard Reference, Release 28.
-import type { Ingredient } from '@/domain/ingredient';
+import type { Ingredient } from '@/domain/food/ingredient';
 
 export const nutAndSeedIngredients: Ingredient[] = [
   {

@@ -1,5 +1,5 @@
 import { ingredientsById } from '@/content/ingredients';
-import { RECIPE_CATEGORIES } from '@/domain/recipe';
+import { RECIPE_CATEGORIES } from '@/domain/recipe/recipe';
 import {
   findAmounts,
   findDuplicates,

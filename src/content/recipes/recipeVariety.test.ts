@@ -1,7 +1,7 @@
 import { ingredientsById } from '@/content/ingredients';
-import { getRecipeAllergens } from '@/domain/allergens';
-import { getRecipeNutrition } from '@/domain/nutrition';
-import { needsOnlyBasicEquipment } from '@/domain/recipe';
+import { getRecipeAllergens } from '@/domain/food/allergens';
+import { getRecipeNutrition } from '@/domain/food/nutrition';
+import { needsOnlyBasicEquipment } from '@/domain/recipe/recipe';
 import {
   findInvalidIds,
   findViolations,

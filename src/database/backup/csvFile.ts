@@ -4,11 +4,11 @@ import { CSV_STRINGS } from '@/constants/strings/backup';
 import { MEAL_SLOT_LABELS } from '@/constants/strings/common';
 import { WORKOUT_TYPE_LABELS } from '@/constants/strings/workouts';
 import type { LocalDate } from '@/domain/localDate';
-import { MEAL_SLOTS, type MealSlot } from '@/domain/mealSlot';
+import { MEAL_SLOTS, type MealSlot } from '@/domain/meal/mealSlot';
 import { sumValues } from '@/domain/numbers';
 import type { UnitSystem } from '@/domain/settings';
 import { getWaterVolume } from '@/domain/water';
-import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight';
+import { formatWeightValue, WEIGHT_UNITS } from '@/domain/weight/weight';
 import type { TextFile } from '@/services/fileTransfer';
 
 import type { Transaction } from '../database';

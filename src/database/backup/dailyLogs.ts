@@ -1,8 +1,8 @@
 import { getCleanseDayDate, getLastLoggableDayNumber } from '@/domain/cleanse';
 import type { LocalDate } from '@/domain/localDate';
-import type { MealEntry } from '@/domain/meal';
+import type { MealEntry } from '@/domain/meal/meal';
 import { createIntegerSequence } from '@/domain/numbers';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 import type { WorkoutEntry } from '@/domain/workout';
 
 import type { Transaction } from '../database';

@@ -1,4 +1,4 @@
-import type { FoodPreferences } from '@/domain/foodPreferences';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';
 import { insertRows } from '../insertRows';

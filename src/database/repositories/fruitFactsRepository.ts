@@ -1,4 +1,4 @@
-import { parseFacts, type FetchedFacts } from '@/domain/fruitFacts';
+import { parseFacts, type FetchedFacts } from '@/domain/food/fruitFacts';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';
 import { insertRows } from '../insertRows';

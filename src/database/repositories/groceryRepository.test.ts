@@ -7,9 +7,9 @@ import { createTestDatabase } from '@tests/support/testDatabase';
 import * as fc from 'fast-check';
 
 import { ingredientsById } from '@/content/ingredients';
-import type { GroceryAddition, GroceryItem } from '@/domain/grocery';
-import { createManualGroceryAddition } from '@/domain/groceryAdditions';
-import type { GroceryItemContext, GroceryReceipt } from '@/domain/groceryMerge';
+import type { GroceryAddition, GroceryItem } from '@/domain/grocery/grocery';
+import { createManualGroceryAddition } from '@/domain/grocery/groceryAdditions';
+import type { GroceryItemContext, GroceryReceipt } from '@/domain/grocery/groceryMerge';
 import { createIntegerSequence } from '@/domain/numbers';
 
 import type { Database } from '../database';

@@ -1,17 +1,17 @@
+import type { IngredientsById } from '@/domain/food/ingredient';
 import type {
   GroceryAddition,
   GroceryInput,
   GroceryItem,
   RecipeTitlesById,
-} from '@/domain/grocery';
-import { applyGroceryEdit } from '@/domain/groceryAdditions';
+} from '@/domain/grocery/grocery';
+import { applyGroceryEdit } from '@/domain/grocery/groceryAdditions';
 import {
   getGroceryReversal,
   mergeGroceryAdditions,
   type GroceryItemContext,
   type GroceryReceipt,
-} from '@/domain/groceryMerge';
-import type { IngredientsById } from '@/domain/ingredient';
+} from '@/domain/grocery/groceryMerge';
 import type { SqlValue } from '@/services/sqliteDriver';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';

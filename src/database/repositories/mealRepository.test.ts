@@ -2,7 +2,7 @@ import { createMealEntry } from '@tests/support/entryFactories';
 import { createTestDatabase } from '@tests/support/testDatabase';
 
 import { parseLocalDate } from '@/domain/localDate';
-import type { MealEntry } from '@/domain/meal';
+import type { MealEntry } from '@/domain/meal/meal';
 
 import type { Database } from '../database';
 import { insertCleanse } from './cleanseRepository';

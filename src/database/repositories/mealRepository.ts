@@ -1,6 +1,6 @@
 import { assertDateIsLoggable } from '@/domain/cleanse';
 import type { LocalDate } from '@/domain/localDate';
-import type { LoggedMeal, MealEntry } from '@/domain/meal';
+import type { LoggedMeal, MealEntry } from '@/domain/meal/meal';
 
 import type { SqlReader, Transaction } from '../database';
 import { insertRows } from '../insertRows';

@@ -1,6 +1,6 @@
 import { CLEANSE_DAY_COUNT } from '@/domain/cleanse';
 import type { PlanMeal } from '@/domain/plan/planMeal';
-import type { PlannedMeal } from '@/domain/plannedMeal';
+import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 import type { SqlValue } from '@/services/sqliteDriver';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';

@@ -1,10 +1,10 @@
 import { getCleanseDayDate, type Cleanse } from '@/domain/cleanse';
-import type { Ingredient } from '@/domain/ingredient';
+import type { Ingredient } from '@/domain/food/ingredient';
 import {
   getPreparationTasks,
   type PreparationTask,
   type RecipePreparation,
-} from '@/domain/preparation';
+} from '@/domain/plan/preparation';
 
 import type { SqlReader, Transaction } from '../database';
 import { selectPlannedMeals } from './planRepository';

@@ -1,6 +1,6 @@
-import type { Ingredient, IngredientsById } from '@/domain/ingredient';
-import type { RecipeIngredient } from '@/domain/recipe';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { Ingredient, IngredientsById } from '@/domain/food/ingredient';
+import type { RecipeIngredient } from '@/domain/recipe/recipe';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { selectFirstRow, type SqlReader } from '../database';
 

@@ -1,4 +1,4 @@
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 /** Select expression for a `RecipeSummary`; NULL when an outer join found no `recipe` row. */
 export const RECIPE_SUMMARY_COLUMN = `

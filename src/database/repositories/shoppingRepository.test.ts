@@ -4,15 +4,20 @@ import * as fc from 'fast-check';
 
 import { ingredientsById } from '@/content/ingredients';
 import { recipes } from '@/content/recipes';
-import { OWNABLE_EQUIPMENT_IDS, type FoodPreferences } from '@/domain/foodPreferences';
-import { ALLERGENS, getIngredient } from '@/domain/ingredient';
+import { OWNABLE_EQUIPMENT_IDS, type FoodPreferences } from '@/domain/food/foodPreferences';
+import { ALLERGENS, getIngredient } from '@/domain/food/ingredient';
+import { getShoppingDays, sumServings } from '@/domain/grocery/shoppingDays';
+import { createShoppingList, type ShoppingItem } from '@/domain/grocery/shoppingList';
 import { parseLocalDate } from '@/domain/localDate';
 import { createIntegerSequence, sumValues } from '@/domain/numbers';
-import { convertAmount, getIngredientGrams, getUnitFamily, type Unit } from '@/domain/quantity';
-import { parseQuantity } from '@/domain/quantityParsing';
+import {
+  convertAmount,
+  getIngredientGrams,
+  getUnitFamily,
+  type Unit,
+} from '@/domain/quantity/quantity';
+import { parseQuantity } from '@/domain/quantity/quantityParsing';
 import type { UnitSystem } from '@/domain/settings';
-import { getShoppingDays, sumServings } from '@/domain/shoppingDays';
-import { createShoppingList, type ShoppingItem } from '@/domain/shoppingList';
 
 import type { Database } from '../database';
 import { replanUpcomingDays } from '../planning';

@@ -1,7 +1,7 @@
-import type { GroceryAddition } from '@/domain/grocery';
-import type { GroceryItemContext, GroceryReceipt } from '@/domain/groceryMerge';
-import type { ServingsByRecipeId, ShoppedDay, ShoppingPlan } from '@/domain/shoppingDays';
-import type { ServingIngredient } from '@/domain/shoppingList';
+import type { GroceryAddition } from '@/domain/grocery/grocery';
+import type { GroceryItemContext, GroceryReceipt } from '@/domain/grocery/groceryMerge';
+import type { ServingsByRecipeId, ShoppedDay, ShoppingPlan } from '@/domain/grocery/shoppingDays';
+import type { ServingIngredient } from '@/domain/grocery/shoppingList';
 
 import type { SqlReader, Transaction } from '../database';
 import { insertRows } from '../insertRows';

@@ -7,7 +7,7 @@ import {
 import type { CleanseStatistics, DayStatistics } from '@/domain/cleanseStatistics';
 import type { LocalDate } from '@/domain/localDate';
 import { createIntegerSequence } from '@/domain/numbers';
-import { getWeightChangeKg } from '@/domain/weightSeries';
+import { getWeightChangeKg } from '@/domain/weight/weightSeries';
 
 import type { SqlReader } from '../database';
 import { selectCheckInsInRange } from './checkInRepository';

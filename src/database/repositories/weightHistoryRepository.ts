@@ -1,6 +1,6 @@
 import { getCleanseWindow, type Cleanse } from '@/domain/cleanse';
 import type { DateRange } from '@/domain/localDate';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 import {
   ALL_DATES,
   getLeadInStartDate,
@@ -8,8 +8,8 @@ import {
   resolveWeightRange,
   type WeightRange,
   type WeightRangeSelection,
-} from '@/domain/weightRange';
-import { createWeighIns, type WeighIn, type WeightSample } from '@/domain/weightSeries';
+} from '@/domain/weight/weightRange';
+import { createWeighIns, type WeighIn, type WeightSample } from '@/domain/weight/weightSeries';
 
 import { selectFirstRow, type SqlReader } from '../database';
 

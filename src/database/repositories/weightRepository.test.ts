@@ -2,7 +2,7 @@ import { createWeightEntry } from '@tests/support/entryFactories';
 import { createTestDatabase } from '@tests/support/testDatabase';
 
 import { parseLocalDate } from '@/domain/localDate';
-import { convertToKilograms, type WeightEntry } from '@/domain/weight';
+import { convertToKilograms, type WeightEntry } from '@/domain/weight/weight';
 
 import type { Database } from '../database';
 import { saveWeightEntry, selectLatestWeightEntry } from './weightRepository';

@@ -1,5 +1,5 @@
 import { assertDateNotInFuture, type LocalDate } from '@/domain/localDate';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';
 import { insertRows } from '../insertRows';

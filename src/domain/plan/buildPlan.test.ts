@@ -1,3 +1,11 @@
+import * as fc from 'fast-check';
+
+import {
+  fitsPreferences,
+  OWNABLE_EQUIPMENT_IDS,
+  type FoodPreferences,
+} from '@/domain/food/foodPreferences';
+import { ALLERGENS } from '@/domain/food/ingredient';
 import {
   AUTHORED_MENU,
   createCatalog,
@@ -7,10 +15,7 @@ import {
   createPreferences,
   INGREDIENTS_BY_ID,
 } from '@tests/support/planFixtures';
-import * as fc from 'fast-check';
 
-import { fitsPreferences, OWNABLE_EQUIPMENT_IDS, type FoodPreferences } from '../foodPreferences';
-import { ALLERGENS } from '../ingredient';
 import { buildDefaultPlan, updatePlan } from './buildPlan';
 import { getDayNotes, type DayNotes } from './dayNotes';
 import { getMealRecipes, type PlanCatalog } from './planCatalog';

@@ -1,4 +1,5 @@
-import { getExceededDailyLimitIds, type LimitedFoodId } from '../foodSafety';
+import { getExceededDailyLimitIds, type LimitedFoodId } from '@/domain/food/foodSafety';
+
 import { getMissedEssentialLimitIds, type EssentialDayLimitId } from './menuRules';
 import { getMealRecipes, type PlanCatalog } from './planCatalog';
 import { getMealsOfDay, type PlanMeal } from './planMeal';

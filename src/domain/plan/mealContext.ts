@@ -1,5 +1,6 @@
-import { getCleanseWeekNumber } from '../cleanse';
-import type { MealSlot } from '../mealSlot';
+import { getCleanseWeekNumber } from '@/domain/cleanse';
+import type { MealSlot } from '@/domain/meal/mealSlot';
+
 import { findMealRecipe, type PlanCatalog, type PlanRecipe } from './planCatalog';
 import { isSamePlanMeal, type PlanMeal } from './planMeal';
 

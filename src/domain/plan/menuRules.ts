@@ -1,5 +1,5 @@
-import { getFatEnergyShare, type NutrientKey } from '../nutrition';
-import type { RecipeSummary } from '../recipeSummary';
+import { getFatEnergyShare, type NutrientKey } from '@/domain/food/nutrition';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 /** For one serving of each of a day's recipes. */
 export const DAY_LIMITS = {

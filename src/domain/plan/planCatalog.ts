@@ -1,7 +1,12 @@
-import { fitsPreferences, type FoodPreferences } from '../foodPreferences';
-import { getLimitedFoodAmounts, isHighOxalateDrink, type LimitedFoodAmounts } from '../foodSafety';
-import { getIngredient, type IngredientsById } from '../ingredient';
-import type { StoredRecipe } from '../recipeSummary';
+import { fitsPreferences, type FoodPreferences } from '@/domain/food/foodPreferences';
+import {
+  getLimitedFoodAmounts,
+  isHighOxalateDrink,
+  type LimitedFoodAmounts,
+} from '@/domain/food/foodSafety';
+import { getIngredient, type IngredientsById } from '@/domain/food/ingredient';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
+
 import type { PlanMeal } from './planMeal';
 
 /** A recipe with the derived values that planning reads many times. */

@@ -1,7 +1,12 @@
-import { CLEANSE_DAY_COUNT, DAYS_PER_WEEK, getCleanseDayNumber, type Cleanse } from '../cleanse';
-import type { LocalDate } from '../localDate';
-import type { MealSlot } from '../mealSlot';
-import { createIntegerSequence } from '../numbers';
+import {
+  CLEANSE_DAY_COUNT,
+  DAYS_PER_WEEK,
+  getCleanseDayNumber,
+  type Cleanse,
+} from '@/domain/cleanse';
+import type { LocalDate } from '@/domain/localDate';
+import type { MealSlot } from '@/domain/meal/mealSlot';
+import { createIntegerSequence } from '@/domain/numbers';
 
 export const PLAN_DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 

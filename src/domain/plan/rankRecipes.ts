@@ -1,5 +1,6 @@
-import { getExceededDailyLimitIds } from '../foodSafety';
-import { sumValues } from '../numbers';
+import { getExceededDailyLimitIds } from '@/domain/food/foodSafety';
+import { sumValues } from '@/domain/numbers';
+
 import type { MealContext } from './mealContext';
 import {
   ESSENTIAL_DAY_LIMIT_IDS,

@@ -8,7 +8,7 @@ import {
   isValidGroceryQuantity,
   type GroceryInput,
   type GroceryItem,
-} from '@/domain/grocery';
+} from '@/domain/grocery/grocery';
 
 import { createSchemaResolver } from './createSchemaResolver';
 

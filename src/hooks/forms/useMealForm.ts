@@ -11,10 +11,10 @@ import {
   getMealSlotAtTime,
   MAX_MEAL_TEXT_LENGTH,
   type LoggedMeal,
-} from '@/domain/meal';
-import type { MealFood } from '@/domain/mealOptions';
-import { MEAL_SLOTS, type MealSlot } from '@/domain/mealSlot';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+} from '@/domain/meal/meal';
+import type { MealFood } from '@/domain/meal/mealOptions';
+import { MEAL_SLOTS, type MealSlot } from '@/domain/meal/mealSlot';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { isWithinLength } from '@/domain/text';
 
 import { useSaveMeal } from '../queries/useMeals';

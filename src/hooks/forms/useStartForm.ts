@@ -6,7 +6,7 @@ import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import { validateStartDate, type Cleanse } from '@/domain/cleanse';
 import { getEarlierDate, isLocalDate, type LocalDate } from '@/domain/localDate';
 import { UNIT_SYSTEMS, type UnitSystem } from '@/domain/settings';
-import { parseWeightInput } from '@/domain/weight';
+import { parseWeightInput } from '@/domain/weight/weight';
 import { useCurrentDate } from '@/store/calendarStore';
 
 import { useCleanses } from '../queries/useCleanses';

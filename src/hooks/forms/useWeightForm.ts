@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import type { LocalDate } from '@/domain/localDate';
 import { trimToNull } from '@/domain/text';
-import { formatWeightValue, parseWeightEdit, type WeightEntry } from '@/domain/weight';
+import { formatWeightValue, parseWeightEdit, type WeightEntry } from '@/domain/weight/weight';
 import { useCurrentDate } from '@/store/calendarStore';
 
 import { useUnitSystem } from '../queries/useSettings';

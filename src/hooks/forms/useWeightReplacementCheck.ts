@@ -1,7 +1,7 @@
 import { WEIGHT_STRINGS } from '@/constants/strings/weight';
 import type { LocalDate } from '@/domain/localDate';
 import type { UnitSystem } from '@/domain/settings';
-import { formatWeight } from '@/domain/weight';
+import { formatWeight } from '@/domain/weight/weight';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { requestConfirmation } from '@/store/overlayStore';
 import { showSnackbar } from '@/store/snackbarStore';

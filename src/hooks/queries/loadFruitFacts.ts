@@ -5,7 +5,7 @@ import {
   isCacheEntryFresh,
   type Facts,
   type FetchedFacts,
-} from '@/domain/fruitFacts';
+} from '@/domain/food/fruitFacts';
 import type { Services } from '@/services/services';
 
 export interface LoadedFacts extends FetchedFacts {

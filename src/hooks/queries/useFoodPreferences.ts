@@ -6,7 +6,7 @@ import {
   selectFoodPreferences,
   upsertFoodPreferences,
 } from '@/database/repositories/foodPreferencesRepository';
-import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/food/foodPreferences';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

@@ -22,10 +22,10 @@ import type {
   GroceryInput,
   GroceryItem,
   RecipeTitlesById,
-} from '@/domain/grocery';
-import { createManualGroceryAddition } from '@/domain/groceryAdditions';
-import { createGroceryListEntries, type GroceryListEntry } from '@/domain/groceryList';
-import type { GroceryChange, GroceryReceipt } from '@/domain/groceryMerge';
+} from '@/domain/grocery/grocery';
+import { createManualGroceryAddition } from '@/domain/grocery/groceryAdditions';
+import { createGroceryListEntries, type GroceryListEntry } from '@/domain/grocery/groceryList';
+import type { GroceryChange, GroceryReceipt } from '@/domain/grocery/groceryMerge';
 import { showSnackbar } from '@/store/snackbarStore';
 
 import { useDatabase } from '../useDatabase';

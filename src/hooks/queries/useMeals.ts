@@ -10,7 +10,7 @@ import {
   upsertMealEntries,
 } from '@/database/repositories/mealRepository';
 import type { LocalDate } from '@/domain/localDate';
-import type { LoggedMeal, MealEntry } from '@/domain/meal';
+import type { LoggedMeal, MealEntry } from '@/domain/meal/meal';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

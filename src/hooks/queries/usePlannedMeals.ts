@@ -2,7 +2,7 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { SqlReader } from '@/database/database';
 import { selectPlannedMeals } from '@/database/repositories/planRepository';
-import type { PlannedMeal } from '@/domain/plannedMeal';
+import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

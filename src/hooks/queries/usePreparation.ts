@@ -7,7 +7,7 @@ import {
 } from '@/database/repositories/preparationRepository';
 import type { Cleanse } from '@/domain/cleanse';
 import type { LocalDate } from '@/domain/localDate';
-import { getPreparationDayNumber, type PreparationTask } from '@/domain/preparation';
+import { getPreparationDayNumber, type PreparationTask } from '@/domain/plan/preparation';
 import { useCurrentDate } from '@/store/calendarStore';
 
 import { useDatabase } from '../useDatabase';

@@ -11,7 +11,7 @@ import {
 import type { Cleanse } from '@/domain/cleanse';
 import type { CleanseStatistics } from '@/domain/cleanseStatistics';
 import type { DateRange } from '@/domain/localDate';
-import { createWeighIns, type WeighIn } from '@/domain/weightSeries';
+import { createWeighIns, type WeighIn } from '@/domain/weight/weightSeries';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

@@ -5,8 +5,8 @@ import {
   selectRecipe,
   selectRecipes,
 } from '@/database/repositories/recipeRepository';
-import type { IngredientsById } from '@/domain/ingredient';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { IngredientsById } from '@/domain/food/ingredient';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

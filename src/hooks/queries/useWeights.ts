@@ -10,7 +10,7 @@ import {
   upsertWeightEntry,
 } from '@/database/repositories/weightRepository';
 import type { LocalDate } from '@/domain/localDate';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';

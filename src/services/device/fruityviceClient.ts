@@ -1,4 +1,4 @@
-import { FRUIT_FACTS_TIMEOUT_MS, parseFacts, type Facts } from '@/domain/fruitFacts';
+import { FRUIT_FACTS_TIMEOUT_MS, parseFacts, type Facts } from '@/domain/food/fruitFacts';
 
 import type { FruitFacts } from '../fruitFacts';
 

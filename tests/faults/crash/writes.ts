@@ -7,7 +7,7 @@ import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRe
 import { addPlanToGroceryList } from '@/database/repositories/shoppingRepository';
 import { saveWeightEntry } from '@/database/repositories/weightRepository';
 import { eraseUserTables } from '@/database/userTables';
-import { DEFAULT_FOOD_PREFERENCES } from '@/domain/foodPreferences';
+import { DEFAULT_FOOD_PREFERENCES } from '@/domain/food/foodPreferences';
 import { getLocalDate } from '@/domain/localDate';
 import { createDefaultSettings } from '@/domain/settings';
 import { parseValidBackup, SAMPLE_BACKUP_TEXT } from '@tests/support/backupFixtures';

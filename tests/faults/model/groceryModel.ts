@@ -1,4 +1,4 @@
-import type { GroceryAddition, GroceryItem } from '@/domain/grocery';
+import type { GroceryAddition, GroceryItem } from '@/domain/grocery/grocery';
 
 /** What one addition contributed to an item. */
 interface GroceryTerm extends Pick<GroceryAddition, 'quantity' | 'sourceRecipeIds'> {

@@ -2,11 +2,11 @@ import type { TableRow } from '@/database/insertRows';
 import type { UserTables } from '@/database/userTables';
 import type { CheckIn } from '@/domain/checkIn';
 import type { Cleanse } from '@/domain/cleanse';
-import type { FoodPreferences } from '@/domain/foodPreferences';
-import type { MealEntry } from '@/domain/meal';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
+import type { MealEntry } from '@/domain/meal/meal';
 import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 import type { WorkoutEntry } from '@/domain/workout';
 
 import { getGroceryFields, type ModelGroceryItem } from './groceryModel';

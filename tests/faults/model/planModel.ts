@@ -1,5 +1,5 @@
 import { dayGuidelines, ingredients, recipes } from '@/content';
-import type { FoodPreferences } from '@/domain/foodPreferences';
+import type { FoodPreferences } from '@/domain/food/foodPreferences';
 import type { PlanMeal } from '@/domain/plan/planMeal';
 
 import { getOpenCleanse } from './cleanseModel';

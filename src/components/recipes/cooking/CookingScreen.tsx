@@ -7,7 +7,7 @@ import { ROUTES } from '@/constants/routes';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { COOKING_STRINGS as STRINGS, RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
-import { createCookingSteps } from '@/domain/cookingSteps';
+import { createCookingSteps } from '@/domain/recipe/cookingSteps';
 import { useIngredientsById, useRecipe } from '@/hooks/queries/useRecipes';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 

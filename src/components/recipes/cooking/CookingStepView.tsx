@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/constants/strings/common';
 import { COOKING_STRINGS, RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { FONT_FAMILIES, SPACING } from '@/constants/tokens';
-import type { CookingStep } from '@/domain/cookingSteps';
-import { getIngredient, type IngredientsById } from '@/domain/ingredient';
+import { getIngredient, type IngredientsById } from '@/domain/food/ingredient';
+import type { CookingStep } from '@/domain/recipe/cookingSteps';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from '../../common/AppText';

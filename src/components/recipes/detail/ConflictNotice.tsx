@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { RADII } from '@/constants/tokens';
-import { getRecipeConflicts, type FoodPreferences } from '@/domain/foodPreferences';
+import { getRecipeConflicts, type FoodPreferences } from '@/domain/food/foodPreferences';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Notice } from '../../common/Notice';

@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RECIPE_STRINGS as STRINGS } from '@/constants/strings/recipes';
-import { isFruitIngredient, type FruitIngredient } from '@/domain/fruitFacts';
-import { getIngredient } from '@/domain/ingredient';
-import { scaleIngredients, SERVINGS_RANGE } from '@/domain/servings';
+import { isFruitIngredient, type FruitIngredient } from '@/domain/food/fruitFacts';
+import { getIngredient } from '@/domain/food/ingredient';
+import { scaleIngredients, SERVINGS_RANGE } from '@/domain/recipe/servings';
 
 import { Divider } from '../../common/Divider';
 import { SectionHeader } from '../../common/SectionHeader';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RECIPE_STRINGS as STRINGS } from '@/constants/strings/recipes';
 import { RADII, SPACING } from '@/constants/tokens';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../../common/AppText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RECIPE_STRINGS as STRINGS } from '@/constants/strings/recipes';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 
 import { FigureCard } from '../../common/FigureCard';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RECIPE_STRINGS as STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
-import { createRecipeGroceryAdditions } from '@/domain/groceryAdditions';
+import { createRecipeGroceryAdditions } from '@/domain/grocery/groceryAdditions';
 import { useNewestCleanse } from '@/hooks/queries/useCleanses';
 import { useAddGroceryItems } from '@/hooks/queries/useGrocery';
 import { useUnitSystem } from '@/hooks/queries/useSettings';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMMON_STRINGS, joinDetails, RECIPE_CATEGORY_LABELS } from '@/constants/strings/common';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { AppText } from '../../common/AppText';
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ROUTES } from '@/constants/routes';
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
-import { getDefaultServings } from '@/domain/servings';
+import { getDefaultServings } from '@/domain/recipe/servings';
 import { useFoodPreferences } from '@/hooks/queries/useFoodPreferences';
 import { useIngredientsById, useRecipe } from '@/hooks/queries/useRecipes';
 

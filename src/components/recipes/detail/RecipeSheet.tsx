@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { RECIPE_STRINGS } from '@/constants/strings/recipes';
 import type { Cleanse } from '@/domain/cleanse';
-import type { FruitIngredient } from '@/domain/fruitFacts';
+import type { FruitIngredient } from '@/domain/food/fruitFacts';
 import type { LocalDate } from '@/domain/localDate';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 import { showSnackbar } from '@/store/snackbarStore';
 
 import { MealSheet } from '../../logging/MealSheet';

@@ -1,5 +1,5 @@
-import type { IngredientsById } from '@/domain/ingredient';
-import type { StoredRecipe } from '@/domain/recipeSummary';
+import type { IngredientsById } from '@/domain/food/ingredient';
+import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 export interface RecipeSectionProps {
   recipe: StoredRecipe;

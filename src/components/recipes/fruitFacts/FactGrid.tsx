@@ -5,7 +5,7 @@ import {
   FRUIT_FACTS_STRINGS as STRINGS,
   FRUIT_NUTRIENT_LABELS,
 } from '@/constants/strings/fruitFacts';
-import type { CorrectedFacts, FruitNutrientKey } from '@/domain/fruitFacts';
+import type { CorrectedFacts, FruitNutrientKey } from '@/domain/food/fruitFacts';
 
 import { pageStyles } from '../../layout/pageStyles';
 import { FactTile } from './FactTile';

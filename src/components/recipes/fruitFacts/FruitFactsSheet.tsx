@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FRUIT_FACTS_STRINGS as STRINGS } from '@/constants/strings/fruitFacts';
 import { SPACING } from '@/constants/tokens';
-import { correctFacts, type CorrectedFacts, type FruitIngredient } from '@/domain/fruitFacts';
+import { correctFacts, type CorrectedFacts, type FruitIngredient } from '@/domain/food/fruitFacts';
 import { getLocalDate } from '@/domain/localDate';
 import { capitalizeFirstLetter } from '@/domain/text';
 import { useFruitFacts } from '@/hooks/queries/useFruitFacts';

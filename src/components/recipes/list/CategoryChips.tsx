@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { RECIPE_CATEGORY_PLURALS, RECIPE_LIST_STRINGS } from '@/constants/strings/recipes';
 import { PAGE_PADDING, SPACING } from '@/constants/tokens';
-import { RECIPE_CATEGORIES, type RecipeCategory } from '@/domain/recipe';
+import { RECIPE_CATEGORIES, type RecipeCategory } from '@/domain/recipe/recipe';
 
 import { Chip } from '../../common/Chip';
 

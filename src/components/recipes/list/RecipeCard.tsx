@@ -6,7 +6,7 @@ import { ROUTES } from '@/constants/routes';
 import { COMMON_STRINGS, joinDetails, RECIPE_CATEGORY_LABELS } from '@/constants/strings/common';
 import { RECIPE_LIST_STRINGS } from '@/constants/strings/recipes';
 import { SPACING } from '@/constants/tokens';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 

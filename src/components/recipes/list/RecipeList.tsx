@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RECIPE_LIST_STRINGS as STRINGS } from '@/constants/strings/recipes';
 import { LIST_DRAW_DISTANCE, SPACING } from '@/constants/tokens';
-import type { RecipeSummary } from '@/domain/recipeSummary';
+import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { RecipeListFilters, RecipeListResult } from '@/hooks/useRecipeList';
 

@@ -1,4 +1,4 @@
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import { buckwheatSaladRecipes } from './buckwheatSalads';
 import { choppedSaladRecipes } from './choppedSalads';

@@ -1,4 +1,4 @@
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 export const greenSmoothieRecipes: Recipe[] = [
   {

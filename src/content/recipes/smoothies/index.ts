@@ -1,4 +1,4 @@
-import type { Recipe } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe/recipe';
 
 import { breakfastShakeRecipes } from './breakfastShakes';
 import { greenSmoothieRecipes } from './greenSmoothies';

@@ -9,8 +9,8 @@ import {
   saveWorkoutEntry,
   upsertWorkoutEntry,
 } from '@/database/repositories/workoutRepository';
-import type { MealEntry } from '@/domain/meal';
-import { MEAL_SLOTS } from '@/domain/mealSlot';
+import type { MealEntry } from '@/domain/meal/meal';
+import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { WORKOUT_TYPES } from '@/domain/workout';
 
 import { isDateInWindow } from '../cleanseModel';

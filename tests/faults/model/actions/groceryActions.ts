@@ -10,12 +10,12 @@ import {
   setGroceryItemChecked,
   upsertGroceryItems,
 } from '@/database/repositories/groceryRepository';
-import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery';
+import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery/grocery';
 import {
   createManualGroceryAddition,
   createRecipeGroceryAdditions,
-} from '@/domain/groceryAdditions';
-import type { GroceryReceipt } from '@/domain/groceryMerge';
+} from '@/domain/grocery/groceryAdditions';
+import type { GroceryReceipt } from '@/domain/grocery/groceryMerge';
 
 import {
   addToGroceryItems,

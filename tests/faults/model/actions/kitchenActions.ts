@@ -7,8 +7,8 @@ import {
   revertPlanAddition,
   type PlanAdditionReceipt,
 } from '@/database/repositories/shoppingRepository';
-import { createRecipeGroceryAdditions } from '@/domain/groceryAdditions';
-import type { PreparationTask } from '@/domain/preparation';
+import { createRecipeGroceryAdditions } from '@/domain/grocery/groceryAdditions';
+import type { PreparationTask } from '@/domain/plan/preparation';
 
 import { getOpenCleanse } from '../cleanseModel';
 import { addToGroceryItems, removeStepTerms } from '../groceryModel';

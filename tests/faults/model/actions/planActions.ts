@@ -7,7 +7,7 @@ import {
   type PlanDaySnapshot,
 } from '@/database/planning';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
-import { ALLERGENS } from '@/domain/ingredient';
+import { ALLERGENS } from '@/domain/food/ingredient';
 
 import { getOpenCleanse } from '../cleanseModel';
 import {

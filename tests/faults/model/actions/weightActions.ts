@@ -3,7 +3,7 @@ import {
   saveWeightEntry,
   upsertWeightEntry,
 } from '@/database/repositories/weightRepository';
-import type { WeightEntry } from '@/domain/weight';
+import type { WeightEntry } from '@/domain/weight/weight';
 
 import type { ActionContext, ActionTable, Step } from '../step';
 import { OVERLONG_NOTE, pickNote, pickRecentDate } from './inputs';
