@@ -24,10 +24,13 @@ test.beforeEach(async ({ page }) => {
 test('a water tap renders only the water card', async ({ page }) => {
   await visitEveryTab(page, 'Today');
   const waterCard = page.getByLabel(/^Water: /).locator('..');
+  // A browser re-renders the previously tapped control, whose hover state ends.
+  await tapButton(page, /^\+1 glass/);
+  await waitForStableScreen(page);
   await startRenderRecording(page);
 
   await tapButton(page, /^\+1 glass/);
-  await expect(page.getByLabel(/^Water: 6 of 8/)).toBeVisible();
+  await expect(page.getByLabel(/^Water: 7 of 8/)).toBeVisible();
   await waitForStableScreen(page);
 
   const cardRenderCount = await countRendersWithin(waterCard);
