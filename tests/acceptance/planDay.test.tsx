@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createPreferences, INGREDIENTS_BY_ID } from '@tests/support/planFixtures';
 import { renderApp, type TestApp } from '@tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '@tests/support/userActions';
@@ -125,7 +125,8 @@ describe('adding a recipe to the plan', () => {
   it('explains and refuses a recipe with an excluded allergen', async () => {
     await openOnDay9('/(recipes)/recipe/sesame-cucumber-noodles', { allergens: ['sesame'] });
     await pressButton('Add to plan');
-    expect(screen.getByText('Contains sesame, which you avoid.')).toBeVisible();
+    const sheet = within(screen.getByLabelText('Not for your plan'));
+    expect(sheet.getByText('Contains sesame, which you avoid.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Add to day/ })).toBeNull();
   });
 });
