@@ -1,10 +1,9 @@
 import { AUTHORED_MENU, createContentCatalog } from '@tests/support/planFixtures';
 
-import { CLEANSE_WEEK_COUNT, getCleanseWeekNumber } from '@/domain/cleanse';
+import { CLEANSE_DAY_NUMBERS, CLEANSE_WEEK_NUMBERS, getCleanseWeekNumber } from '@/domain/cleanse';
 import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
 import { sumNutrients } from '@/domain/food/nutrition';
 import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
-import { createIntegerSequence } from '@/domain/numbers';
 import { getDayNotes } from '@/domain/plan/dayNotes';
 import {
   DAY_LIMITS,
@@ -14,12 +13,11 @@ import {
   type DayLimitId,
 } from '@/domain/plan/menuRules';
 import { findMealRecipe, getMealRecipes, type PlanRecipe } from '@/domain/plan/planCatalog';
-import { getMealsOfDay, PLAN_DAY_NUMBERS } from '@/domain/plan/planMeal';
+import { getMealsOfDay } from '@/domain/plan/planMeal';
 import { needsOnlyBasicEquipment } from '@/domain/recipe/recipe';
 
 import { dayMenus } from './menus';
 
-const WEEK_NUMBERS = createIntegerSequence(1, CLEANSE_WEEK_COUNT);
 const catalog = createContentCatalog();
 
 function getDayRecipes(dayNumber: number): PlanRecipe[] {
@@ -32,7 +30,7 @@ function getWeekRecipes(weekNumber: number): PlanRecipe[] {
 }
 
 function findDays(predicate: (recipes: PlanRecipe[], dayNumber: number) => boolean): number[] {
-  return PLAN_DAY_NUMBERS.filter((dayNumber) => predicate(getDayRecipes(dayNumber), dayNumber));
+  return CLEANSE_DAY_NUMBERS.filter((dayNumber) => predicate(getDayRecipes(dayNumber), dayNumber));
 }
 
 function findRecipeIds(
@@ -56,7 +54,7 @@ describe('the daily menus', () => {
 
   it('fill all four slots, in slot order', () => {
     const slotOrders = dayMenus.map((meals) => [...new Set(meals.map(({ slot }) => slot))]);
-    expect(slotOrders).toEqual(PLAN_DAY_NUMBERS.map(() => MEAL_SLOTS));
+    expect(slotOrders).toEqual(CLEANSE_DAY_NUMBERS.map(() => MEAL_SLOTS));
   });
 
   it('have four or five different recipes a day', () => {
@@ -77,14 +75,14 @@ describe('the daily menus', () => {
   });
 
   it('keep the daily food safety limits', () => {
-    const exceededFoodIds = PLAN_DAY_NUMBERS.flatMap((dayNumber) =>
+    const exceededFoodIds = CLEANSE_DAY_NUMBERS.flatMap((dayNumber) =>
       getExceededDailyLimitIds(getDayRecipes(dayNumber).map((recipe) => recipe.limitedFoodAmounts)),
     );
     expect(exceededFoodIds).toEqual([]);
   });
 
   it('have no high-oxalate drinks on consecutive days', () => {
-    const dayNumbers = PLAN_DAY_NUMBERS.filter(
+    const dayNumbers = CLEANSE_DAY_NUMBERS.filter(
       (dayNumber) => getDayNotes(AUTHORED_MENU, dayNumber, catalog).hasConsecutiveOxalateDrinks,
     );
     expect(dayNumbers).toEqual([]);
@@ -116,7 +114,7 @@ describe('the daily menus', () => {
   });
 });
 
-describe.each(WEEK_NUMBERS)('the menus of week %i', (weekNumber) => {
+describe.each(CLEANSE_WEEK_NUMBERS)('the menus of week %i', (weekNumber) => {
   const recipes = getWeekRecipes(weekNumber);
   const produceIds = recipes.flatMap((recipe) => [...new Set(recipe.produceIds)]);
 

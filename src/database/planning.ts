@@ -1,4 +1,4 @@
-import { isCleanseOpen, type Cleanse } from '@/domain/cleanse';
+import type { Cleanse } from '@/domain/cleanse';
 import { DEFAULT_FOOD_PREFERENCES, fitsPreferences } from '@/domain/food/foodPreferences';
 import type { LocalDate } from '@/domain/localDate';
 import { buildDefaultPlan, updatePlan } from '@/domain/plan/buildPlan';
@@ -13,7 +13,7 @@ import {
 } from '@/domain/plan/planMeal';
 
 import type { SqlReader, Transaction } from './database';
-import { selectNewestCleanse } from './repositories/cleanseRepository';
+import { selectOpenCleanse } from './repositories/cleanseRepository';
 import { selectFoodPreferences } from './repositories/foodPreferencesRepository';
 import {
   hasStoredPlan,
@@ -32,11 +32,6 @@ import {
 export interface PlanDaySnapshot {
   cleanseId: string | null;
   meals: PlanMeal[];
-}
-
-async function selectOpenCleanse(reader: SqlReader): Promise<Cleanse | null> {
-  const cleanse = await selectNewestCleanse(reader);
-  return cleanse && isCleanseOpen(cleanse) ? cleanse : null;
 }
 
 /** A null entry of `cleanses` stands for the next cleanse. */

@@ -5,11 +5,13 @@ import {
   type DateRange,
   type LocalDate,
 } from './localDate';
-import { clampToRange } from './numbers';
+import { clampToRange, createIntegerSequence } from './numbers';
 
 export const CLEANSE_DAY_COUNT = 28;
 export const DAYS_PER_WEEK = 7;
 export const CLEANSE_WEEK_COUNT = CLEANSE_DAY_COUNT / DAYS_PER_WEEK;
+export const CLEANSE_DAY_NUMBERS: readonly number[] = createIntegerSequence(1, CLEANSE_DAY_COUNT);
+export const CLEANSE_WEEK_NUMBERS: readonly number[] = createIntegerSequence(1, CLEANSE_WEEK_COUNT);
 export const MAX_START_DAYS_AHEAD = 14;
 
 export const CLEANSE_STATUSES = ['planned', 'active', 'completed', 'abandoned'] as const;
@@ -39,6 +41,10 @@ export function getCleanseDayDate(startDate: LocalDate, dayNumber: number): Loca
 
 export function getCleanseWeekNumber(dayNumber: number): number {
   return Math.ceil(dayNumber / DAYS_PER_WEEK);
+}
+
+export function getWeekDayNumbers(weekNumber: number): number[] {
+  return createIntegerSequence((weekNumber - 1) * DAYS_PER_WEEK + 1, weekNumber * DAYS_PER_WEEK);
 }
 
 export function getStatusOnDate(startDate: LocalDate, currentDate: LocalDate): CleanseStatus {

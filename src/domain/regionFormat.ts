@@ -31,8 +31,13 @@ export interface RegionFormat {
   formatInteger: (value: number) => string;
 }
 
-export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
-  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+/** Returns `sameYearStyle`, or a style with the year when `date` is not in the current one. */
+export function resolveDateStyle(
+  date: LocalDate,
+  currentDate: LocalDate,
+  sameYearStyle: DateStyle,
+): DateStyle {
+  return date.slice(0, 4) === currentDate.slice(0, 4) ? sameYearStyle : 'dayMonthYear';
 }
 
 export function createRegionFormat({ localeTag, uses24HourClock }: Region): RegionFormat {
@@ -53,7 +58,7 @@ export function createRegionFormat({ localeTag, uses24HourClock }: Region): Regi
   return {
     formatDate,
     formatDateRange({ startDate, endDate }, currentDate) {
-      const endStyle = isSameYear(endDate, currentDate) ? 'shortDayMonth' : 'dayMonthYear';
+      const endStyle = resolveDateStyle(endDate, currentDate, 'shortDayMonth');
       if (startDate === endDate) return formatDate(endDate, endStyle);
       return `${formatDate(startDate, 'shortDayMonth')} – ${formatDate(endDate, endStyle)}`;
     },

@@ -1,4 +1,4 @@
-import { CLEANSE_DAY_COUNT, getCleanseDayDate, isCleanseOpen, type Cleanse } from './cleanse';
+import { CLEANSE_DAY_NUMBERS, getCleanseDayDate, isCleanseOpen, type Cleanse } from './cleanse';
 import { getLocalDate, type LocalDate } from './localDate';
 import { combineDateAndTime } from './localTime';
 import type { Reminder, ReminderKind } from './reminder';
@@ -23,10 +23,8 @@ export interface ReminderOccurrence {
   triggerTime: Date;
 }
 
-const DAY_NUMBERS = Array.from({ length: CLEANSE_DAY_COUNT }, (_, index) => index + 1);
-
 function listOccurrences({ kind, time }: Reminder, startDate: LocalDate): ReminderOccurrence[] {
-  return DAY_NUMBERS.map((dayNumber) => {
+  return CLEANSE_DAY_NUMBERS.map((dayNumber) => {
     const date = getCleanseDayDate(startDate, kind === 'preparation' ? dayNumber - 1 : dayNumber);
     return { kind, dayNumber, triggerTime: combineDateAndTime(date, time) };
   });

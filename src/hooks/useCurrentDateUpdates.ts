@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { getLocalDate, getMillisecondsUntilNextDate } from '@/domain/localDate';
 import { setCurrentDate, useCalendarStore } from '@/store/calendarStore';
-import { useOverlayStore } from '@/store/overlayStore';
+import { isSheetOpen } from '@/store/overlayStore';
 
 import { loadCurrentDate } from './queries/loadAppState';
 import { useDatabase } from './useDatabase';
@@ -40,8 +40,7 @@ export function useCurrentDateUpdates(): void {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
       // A reload would discard the input of an open sheet, so it waits for a later foreground.
-      const isSheetOpen = useOverlayStore.getState().openSheetCount > 0;
-      if (!isSheetOpen && services.jsRuntime.isTimeZoneStale()) {
+      if (!isSheetOpen() && services.jsRuntime.isTimeZoneStale()) {
         services.jsRuntime.reloadApp().catch(services.logError);
       } else {
         updateCurrentDate();

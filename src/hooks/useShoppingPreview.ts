@@ -9,7 +9,7 @@ import {
 } from '@/domain/grocery/shoppingDays';
 import { createShoppingList, type ShoppingItem } from '@/domain/grocery/shoppingList';
 import { getFirstUpcomingDayNumber } from '@/domain/plan/planMeal';
-import { useAppSettingsStore } from '@/store/appSettingsStore';
+import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useCurrentDate } from '@/store/calendarStore';
 
 import { useFoodPreferences } from './queries/useFoodPreferences';
@@ -33,7 +33,7 @@ export function useShoppingPreview(
   const plan = useShoppingPlan(cleanse?.id ?? null);
   const preferences = useFoodPreferences();
   const ingredientsById = useIngredientsById();
-  const unitSystem = useAppSettingsStore((settings) => settings.unitSystem);
+  const unitSystem = useUnitSystem();
   const firstDayNumber = getFirstUpcomingDayNumber(cleanse, useCurrentDate());
   const [chosenDayNumbers, selectDays] = useState<number[] | null>(null);
   if (!plan || !preferences || !ingredientsById) return undefined;

@@ -2,7 +2,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { getCleanseDayNumber, getCleanseWindow, type Cleanse } from '@/domain/cleanse';
 import { isDateInRange, type LocalDate } from '@/domain/localDate';
-import { isSameYear } from '@/domain/regionFormat';
+import { resolveDateStyle } from '@/domain/regionFormat';
 import { getLeadInStartDate } from '@/domain/weight/weightRange';
 import { useCurrentDate } from '@/store/calendarStore';
 
@@ -21,7 +21,7 @@ export function useWeighInLabels(cleanse: Cleanse | null): WeighInLabels {
   return {
     getDateLabel(date) {
       if (date === currentDate) return COMMON_STRINGS.today;
-      return formatDate(date, isSameYear(date, currentDate) ? 'shortDayMonth' : 'dayMonthYear');
+      return formatDate(date, resolveDateStyle(date, currentDate, 'shortDayMonth'));
     },
     getDayLabel(date) {
       if (!cleanse || date < getLeadInStartDate(cleanse)) return null;

@@ -57,6 +57,10 @@ export function requestDateTime(options: DateTimeOptions): Promise<Date | null> 
   return openDialog((resolve) => ({ kind: 'dateTime', options, resolve }));
 }
 
+export function isSheetOpen(): boolean {
+  return useOverlayStore.getState().openSheetCount > 0;
+}
+
 /** Returns the function that unregisters the sheet. */
 export function registerOpenSheet(): () => void {
   useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));

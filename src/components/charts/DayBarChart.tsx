@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { ColorToken } from '@/constants/tokens';
-import { CLEANSE_DAY_COUNT } from '@/domain/cleanse';
-import { createIntegerSequence } from '@/domain/numbers';
+import { CLEANSE_DAY_NUMBERS } from '@/domain/cleanse';
 import { useCardWidth } from '@/hooks/useCardWidth';
 import { useThemeColors } from '@/hooks/useTheme';
 
@@ -39,9 +38,7 @@ export function DayBarChart({ bars, minAxisValue, color, label }: DayBarChartPro
     return `M${left} ${bottom}V${cornerY}${roundedTop}V${bottom}Z`;
   }
 
-  const trackPaths = createIntegerSequence(1, CLEANSE_DAY_COUNT).map((dayNumber) =>
-    createBarPath(dayNumber, 1),
-  );
+  const trackPaths = CLEANSE_DAY_NUMBERS.map((dayNumber) => createBarPath(dayNumber, 1));
   const barPaths = bars
     .filter(({ value }) => value > 0)
     .map(({ dayNumber, value }) => createBarPath(dayNumber, value / axisValue));

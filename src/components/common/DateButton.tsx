@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { getLocalDate, getStartOfDate, type LocalDate } from '@/domain/localDate';
 import { combineDateAndTime } from '@/domain/localTime';
-import { isSameYear } from '@/domain/regionFormat';
+import { resolveDateStyle } from '@/domain/regionFormat';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { useCurrentDate } from '@/store/calendarStore';
 import { requestDateTime } from '@/store/overlayStore';
@@ -23,7 +23,7 @@ export function DateButton({ label, date, maximumDate, onChange }: DateButtonPro
   const text =
     date === currentDate
       ? `${COMMON_STRINGS.today}, ${formatDate(date, 'shortDayMonth')}`
-      : formatDate(date, isSameYear(date, currentDate) ? 'shortWeekdayDayMonth' : 'dayMonthYear');
+      : formatDate(date, resolveDateStyle(date, currentDate, 'shortWeekdayDayMonth'));
 
   async function pickDate(): Promise<void> {
     const value = await requestDateTime({

@@ -4,8 +4,12 @@ import { View } from 'react-native';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { PLAN_STRINGS } from '@/constants/strings/plan';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
-import { CLEANSE_WEEK_COUNT, DAYS_PER_WEEK, getCleanseWeekNumber } from '@/domain/cleanse';
-import { getWeekDayNumbers } from '@/domain/plan/planMeal';
+import {
+  CLEANSE_WEEK_COUNT,
+  DAYS_PER_WEEK,
+  getCleanseWeekNumber,
+  getWeekDayNumbers,
+} from '@/domain/cleanse';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 

@@ -8,8 +8,8 @@ import { SPACING } from '@/constants/tokens';
 import type { PreparationTask } from '@/domain/plan/preparation';
 import { formatIngredientPhrase } from '@/domain/quantity/quantityFormat';
 import { useSavePreparationCompletion } from '@/hooks/queries/usePreparation';
+import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useAppSettingsStore } from '@/store/appSettingsStore';
 
 import { AppText } from '../common/AppText';
 import { Checkbox } from '../common/Checkbox';
@@ -22,7 +22,7 @@ interface PreparationTaskRowProps {
 }
 
 export function PreparationTaskRow({ task, householdSize }: PreparationTaskRowProps): ReactElement {
-  const unitSystem = useAppSettingsStore((settings) => settings.unitSystem);
+  const unitSystem = useUnitSystem();
   const isLargeText = useIsLargeText();
   const saveCompletion = useSavePreparationCompletion();
   const amount = task.amountPerPerson * householdSize;

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SHORT_WEEKDAY_LABELS } from '@/constants/strings/shopping';
 import { MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '@/constants/tokens';
 import {
-  CLEANSE_WEEK_COUNT,
+  CLEANSE_WEEK_NUMBERS,
   DAYS_PER_WEEK,
   getCleanseDayDate,
   getCleanseWeekNumber,
@@ -39,9 +39,9 @@ export function ShoppingDayGrid({
   const columnWidth = useWindowDimensions().width - 2 * PAGE_PADDING;
   // On a narrow phone the grid extends into the page padding, which keeps each day a full target.
   const overflowWidth = Math.max(MIN_GRID_WIDTH - columnWidth, SPACING.xs);
-  const weeks = createIntegerSequence(1, CLEANSE_WEEK_COUNT)
-    .map((weekNumber) => days.filter((day) => getCleanseWeekNumber(day.dayNumber) === weekNumber))
-    .filter((weekDays) => weekDays.some(({ status }) => status !== 'past'));
+  const weeks = CLEANSE_WEEK_NUMBERS.map((weekNumber) =>
+    days.filter((day) => getCleanseWeekNumber(day.dayNumber) === weekNumber),
+  ).filter((weekDays) => weekDays.some(({ status }) => status !== 'past'));
 
   return (
     <View style={{ marginHorizontal: -overflowWidth / 2 }}>

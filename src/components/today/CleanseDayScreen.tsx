@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { getCleanseDayDate, getLastLoggableDayNumber, isCleanseDayNumber } from '@/domain/cleanse';
-import { isSameYear } from '@/domain/regionFormat';
+import { resolveDateStyle } from '@/domain/regionFormat';
 import { useCleanses } from '@/hooks/queries/useCleanses';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { useCurrentDate } from '@/store/calendarStore';
@@ -32,10 +32,7 @@ export function CleanseDayScreen({ cleanseId, dayNumber }: CleanseDayScreenProps
   if (dayNumber > getLastLoggableDayNumber(cleanse, currentDate)) return <NotFoundScreen />;
 
   const date = getCleanseDayDate(cleanse.startDate, dayNumber);
-  const dateText = formatDate(
-    date,
-    isSameYear(date, currentDate) ? 'weekdayDayMonth' : 'dayMonthYear',
-  );
+  const dateText = formatDate(date, resolveDateStyle(date, currentDate, 'weekdayDayMonth'));
   return (
     <Screen header={<BackHeader title={TODAY_STRINGS.dayTitle(dayNumber)} subtitle={dateText} />}>
       <ScrollContent>

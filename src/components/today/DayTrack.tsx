@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/tokens';
-import { CLEANSE_DAY_COUNT, DAYS_PER_WEEK } from '@/domain/cleanse';
-import { createIntegerSequence } from '@/domain/numbers';
+import { CLEANSE_DAY_NUMBERS, DAYS_PER_WEEK } from '@/domain/cleanse';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 interface DayTrackProps {
@@ -11,14 +10,12 @@ interface DayTrackProps {
   currentDayNumber: number;
 }
 
-const DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
-
 /** Decorative: the title above it gives the same day in words. */
 export function DayTrack({ viewedDayNumber, currentDayNumber }: DayTrackProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.track}>
-      {DAY_NUMBERS.map((dayNumber) => (
+      {CLEANSE_DAY_NUMBERS.map((dayNumber) => (
         <View
           key={dayNumber}
           style={[

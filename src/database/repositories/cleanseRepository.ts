@@ -1,4 +1,4 @@
-import { getStatusOnDate, validateStartDate, type Cleanse } from '@/domain/cleanse';
+import { getStatusOnDate, isCleanseOpen, validateStartDate, type Cleanse } from '@/domain/cleanse';
 import { getLocalDate, type LocalDate } from '@/domain/localDate';
 
 import { selectFirstRow, type SqlReader, type Transaction } from '../database';
@@ -15,6 +15,11 @@ export function selectCleanses(reader: SqlReader): Promise<Cleanse[]> {
 
 export function selectNewestCleanse(reader: SqlReader): Promise<Cleanse | null> {
   return selectFirstRow(reader, `${SELECT_CLEANSES} ORDER BY sequence_number DESC LIMIT 1`);
+}
+
+export async function selectOpenCleanse(reader: SqlReader): Promise<Cleanse | null> {
+  const cleanse = await selectNewestCleanse(reader);
+  return cleanse && isCleanseOpen(cleanse) ? cleanse : null;
 }
 
 export async function selectCleanse(reader: SqlReader, cleanseId: string): Promise<Cleanse> {

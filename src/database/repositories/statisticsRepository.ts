@@ -1,12 +1,11 @@
 import {
-  CLEANSE_DAY_COUNT,
+  CLEANSE_DAY_NUMBERS,
   getCleanseDayDate,
   getCleanseWindow,
   type Cleanse,
 } from '@/domain/cleanse';
 import type { CleanseStatistics, DayStatistics } from '@/domain/cleanseStatistics';
 import type { LocalDate } from '@/domain/localDate';
-import { createIntegerSequence } from '@/domain/numbers';
 import { getWeightChangeKg } from '@/domain/weight/weightSeries';
 
 import type { SqlReader } from '../database';
@@ -48,7 +47,7 @@ export async function selectCleanseStatistics(
   for (const { date, ...values } of [...mealRows, ...workoutRows, ...waterRows]) {
     valuesByDate.set(date, { ...valuesByDate.get(date), ...values });
   }
-  const days = createIntegerSequence(1, CLEANSE_DAY_COUNT).map((dayNumber) => ({
+  const days = CLEANSE_DAY_NUMBERS.map((dayNumber) => ({
     dayNumber,
     ...EMPTY_DAY,
     ...valuesByDate.get(getCleanseDayDate(cleanse.startDate, dayNumber)),

@@ -6,6 +6,7 @@ import {
 } from '@/domain/food/ingredient';
 import { formatIngredientQuantity } from '@/domain/quantity/quantityFormat';
 import type { Recipe } from '@/domain/recipe/recipe';
+import { scaleIngredients } from '@/domain/recipe/servings';
 import type { UnitSystem } from '@/domain/settings';
 import { trimToNull } from '@/domain/text';
 import { collapseWhitespace } from '@/domain/textFolding';
@@ -37,12 +38,11 @@ export function createRecipeGroceryAdditions(
   unitSystem: UnitSystem,
   ingredientsById: IngredientsById,
 ): GroceryAddition[] {
-  return recipe.ingredients
+  return scaleIngredients(recipe, servings)
     .filter(({ ingredientId }) => isGroceryIngredient(ingredientId))
     .map(({ ingredientId, amount, unit }) => {
       const ingredient = getIngredient(ingredientsById, ingredientId);
-      const scaledAmount = (amount * servings) / recipe.servings;
-      const quantity = formatIngredientQuantity(ingredient, scaledAmount, unit, unitSystem);
+      const quantity = formatIngredientQuantity(ingredient, amount, unit, unitSystem);
       return createIngredientGroceryAddition(ingredient, quantity, [recipe.id]);
     });
 }

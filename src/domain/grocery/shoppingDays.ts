@@ -1,5 +1,4 @@
-import { CLEANSE_DAY_COUNT, DAYS_PER_WEEK, getCleanseWeekNumber } from '@/domain/cleanse';
-import { createIntegerSequence } from '@/domain/numbers';
+import { CLEANSE_DAY_NUMBERS, DAYS_PER_WEEK, getCleanseWeekNumber } from '@/domain/cleanse';
 
 export type ServingsByRecipeId = Readonly<Record<string, number>>;
 
@@ -51,7 +50,7 @@ export function getShoppingDays(
   householdSize: number,
   firstDayNumber: number,
 ): ShoppingDay[] {
-  return createIntegerSequence(1, CLEANSE_DAY_COUNT).map((dayNumber) => {
+  return CLEANSE_DAY_NUMBERS.map((dayNumber) => {
     const plannedServings = sumServings(
       meals
         .filter((meal) => meal.dayNumber === dayNumber)

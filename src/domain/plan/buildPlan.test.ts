@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { CLEANSE_DAY_NUMBERS } from '@/domain/cleanse';
 import {
   fitsPreferences,
   OWNABLE_EQUIPMENT_IDS,
@@ -19,7 +20,7 @@ import {
 import { buildDefaultPlan, updatePlan } from './buildPlan';
 import { getDayNotes, type DayNotes } from './dayNotes';
 import { getMealRecipes, type PlanCatalog } from './planCatalog';
-import { applyMealChoice, getMealsOfDay, PLAN_DAY_NUMBERS, type PlanMeal } from './planMeal';
+import { applyMealChoice, getMealsOfDay, type PlanMeal } from './planMeal';
 
 const PROPERTY_OPTIONS = { seed: 28, numRuns: 60 };
 
@@ -38,7 +39,11 @@ interface BuiltPlan {
 function buildContentPlan(preferences: Partial<FoodPreferences>): BuiltPlan {
   const catalog = createContentCatalog(preferences);
   const plan = buildDefaultPlan(AUTHORED_MENU, catalog);
-  return { plan, catalog, notes: PLAN_DAY_NUMBERS.map((day) => getDayNotes(plan, day, catalog)) };
+  return {
+    plan,
+    catalog,
+    notes: CLEANSE_DAY_NUMBERS.map((day) => getDayNotes(plan, day, catalog)),
+  };
 }
 
 function getRecipeIds(plan: readonly PlanMeal[]): (string | null)[] {

@@ -1,7 +1,9 @@
+import { CLEANSE_DAY_NUMBERS } from '@/domain/cleanse';
+
 import { createMealContext } from './mealContext';
 import { getMissedEssentialLimitIds } from './menuRules';
 import { getMealRecipes, hasFittingRecipe, type PlanCatalog } from './planCatalog';
-import { getMealsOfDay, isSamePlanMeal, PLAN_DAY_NUMBERS, type PlanMeal } from './planMeal';
+import { getMealsOfDay, isSamePlanMeal, type PlanMeal } from './planMeal';
 import { findClosestFit } from './rankRecipes';
 
 function replaceMeals(
@@ -56,7 +58,7 @@ export function buildDefaultPlan(
   menu: readonly PlanMeal[],
   catalog: PlanCatalog,
 ): readonly PlanMeal[] {
-  return replaceConflicts(menu, PLAN_DAY_NUMBERS, catalog);
+  return replaceConflicts(menu, CLEANSE_DAY_NUMBERS, catalog);
 }
 
 interface PlanUpdate {
@@ -73,14 +75,14 @@ export function updatePlan(
   { storedPlan, defaultPlan, firstUpcomingDayNumber }: PlanUpdate,
   catalog: PlanCatalog,
 ): readonly PlanMeal[] {
-  const editedDayNumbers = PLAN_DAY_NUMBERS.filter(
+  const editedDayNumbers = CLEANSE_DAY_NUMBERS.filter(
     (dayNumber) =>
       dayNumber >= firstUpcomingDayNumber &&
       getMealsOfDay(storedPlan, dayNumber).some(
         (meal) => meal.isUserChoice && hasFittingRecipe(meal, catalog),
       ),
   );
-  const plan = PLAN_DAY_NUMBERS.flatMap((dayNumber) => {
+  const plan = CLEANSE_DAY_NUMBERS.flatMap((dayNumber) => {
     const isKept = dayNumber < firstUpcomingDayNumber || editedDayNumbers.includes(dayNumber);
     return getMealsOfDay(isKept ? storedPlan : defaultPlan, dayNumber);
   });

@@ -1,14 +1,6 @@
-import {
-  CLEANSE_DAY_COUNT,
-  DAYS_PER_WEEK,
-  getCleanseDayNumber,
-  type Cleanse,
-} from '@/domain/cleanse';
+import { CLEANSE_DAY_NUMBERS, getCleanseDayNumber, type Cleanse } from '@/domain/cleanse';
 import type { LocalDate } from '@/domain/localDate';
 import type { MealSlot } from '@/domain/meal/mealSlot';
-import { createIntegerSequence } from '@/domain/numbers';
-
-export const PLAN_DAY_NUMBERS = createIntegerSequence(1, CLEANSE_DAY_COUNT);
 
 export interface PlanMeal {
   dayNumber: number;
@@ -53,10 +45,6 @@ export function applyMealChoice(meals: readonly PlanMeal[], choice: MealChoice):
   );
 }
 
-export function getWeekDayNumbers(weekNumber: number): number[] {
-  return createIntegerSequence((weekNumber - 1) * DAYS_PER_WEEK + 1, weekNumber * DAYS_PER_WEEK);
-}
-
 function serializeDay(plan: readonly PlanMeal[], dayNumber: number): string {
   const meals = getMealsOfDay(plan, dayNumber);
   return JSON.stringify(meals.map((meal) => [meal.slot, meal.recipeId, meal.isUserChoice]));
@@ -67,7 +55,7 @@ export function getChangedDayMeals(
   previousPlan: readonly PlanMeal[],
   plan: readonly PlanMeal[],
 ): PlanMeal[] {
-  return PLAN_DAY_NUMBERS.filter(
+  return CLEANSE_DAY_NUMBERS.filter(
     (dayNumber) => serializeDay(previousPlan, dayNumber) !== serializeDay(plan, dayNumber),
   ).flatMap((dayNumber) => getMealsOfDay(plan, dayNumber));
 }

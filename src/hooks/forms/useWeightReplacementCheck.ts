@@ -3,12 +3,11 @@ import type { LocalDate } from '@/domain/localDate';
 import type { UnitSystem } from '@/domain/settings';
 import { formatWeight } from '@/domain/weight/weight';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
 import { requestConfirmation } from '@/store/overlayStore';
-import { showSnackbar } from '@/store/snackbarStore';
 
 import { useWeightLookup } from '../queries/useWeights';
 import { useRegionFormat } from '../useRegionFormat';
-import { useServices } from '../useServices';
 
 interface WeightToSave {
   /** The entry that is being edited, which does not count as a replacement. */
@@ -23,7 +22,7 @@ type ReplacementCheck = (weight: WeightToSave, unitSystem: UnitSystem) => Promis
 export function useWeightReplacementCheck(): ReplacementCheck {
   const findWeightOnDate = useWeightLookup();
   const { formatDate } = useRegionFormat();
-  const { logError } = useServices();
+  const reportError = useErrorReporter(COMMON_STRINGS.writeFailed);
 
   async function confirmReplacement(weight: WeightToSave, units: UnitSystem): Promise<boolean> {
     const storedEntry = await findWeightOnDate(weight.date);
@@ -39,8 +38,7 @@ export function useWeightReplacementCheck(): ReplacementCheck {
 
   return (weight, unitSystem) =>
     confirmReplacement(weight, unitSystem).catch((error: unknown) => {
-      logError(error);
-      showSnackbar({ text: COMMON_STRINGS.writeFailed, isError: true });
+      reportError(error);
       return false;
     });
 }

@@ -2,6 +2,7 @@ import { BACKUP_STRINGS } from '@/constants/strings/backup';
 import type { CsvOptions } from '@/database/backup/csvFile';
 import type { Database } from '@/database/database';
 import { getLocalDate } from '@/domain/localDate';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
 import type { TextFile } from '@/services/fileTransfer';
 import { dismissErrorSnackbar, showSnackbar } from '@/store/snackbarStore';
 
@@ -30,7 +31,8 @@ export function useDataExport(): DataExport {
   const database = useDatabase();
   const unitSystem = useUnitSystem();
   const updateSettings = useUpdateSettings();
-  const { clock, fileTransfer, logError, region } = useServices();
+  const { clock, fileTransfer, region } = useServices();
+  const reportFailure = useErrorReporter(BACKUP_STRINGS.exportFailed);
 
   async function shareBackup(): Promise<void> {
     const now = clock.getCurrentTime();
@@ -45,11 +47,6 @@ export function useDataExport(): DataExport {
     dismissErrorSnackbar();
     if (file) await fileTransfer.shareFile(file);
     else showSnackbar({ text: BACKUP_STRINGS.nothingToExport });
-  }
-
-  function reportFailure(error: unknown): void {
-    logError(error);
-    showSnackbar({ text: BACKUP_STRINGS.exportFailed, isError: true });
   }
 
   return {

@@ -4,6 +4,7 @@ import { BACKUP_STRINGS } from '@/constants/strings/backup';
 import type { Backup } from '@/database/backup/backupFile';
 import type { Transaction } from '@/database/database';
 import { eraseUserTables } from '@/database/userTables';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
 import { showSnackbar } from '@/store/snackbarStore';
 
 import { useDatabase } from '../useDatabase';
@@ -24,13 +25,9 @@ function useReloadApp(sheet: SheetController): () => Promise<void> {
 }
 
 export function useEraseAllData(sheet: SheetController): Write {
-  const { fileTransfer, logError } = useServices();
+  const { fileTransfer } = useServices();
+  const reportCacheFailure = useErrorReporter(BACKUP_STRINGS.erase.cacheNotCleared);
   const reloadApp = useReloadApp(sheet);
-
-  function reportCacheFailure(error: unknown): void {
-    logError(error);
-    showSnackbar({ text: BACKUP_STRINGS.erase.cacheNotCleared, isError: true });
-  }
 
   return useWrite({
     write: eraseUserTables,

@@ -9,8 +9,8 @@ import {
   type ReminderChange,
 } from '@/database/repositories/reminderRepository';
 import type { Reminder } from '@/domain/reminder';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
 import type { NotificationPermission } from '@/services/reminderScheduler';
-import { showSnackbar } from '@/store/snackbarStore';
 
 import { useDatabase } from '../useDatabase';
 import { useServices } from '../useServices';
@@ -57,13 +57,9 @@ interface PermissionActions {
 }
 
 export function usePermissionActions(): PermissionActions {
-  const { reminderScheduler, logError } = useServices();
+  const { reminderScheduler } = useServices();
+  const reportFailure = useErrorReporter(REMINDER_STRINGS.permissionFailed);
   const queryClient = useQueryClient();
-
-  function reportFailure(error: unknown): void {
-    logError(error);
-    showSnackbar({ text: REMINDER_STRINGS.permissionFailed, isError: true });
-  }
 
   // As a mutation, a completed request also resynchronises the notifications.
   const request = useMutation({

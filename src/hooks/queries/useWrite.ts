@@ -3,7 +3,8 @@ import { MutationObserver, useQueryClient } from '@tanstack/react-query';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import type { Transaction } from '@/database/database';
 import { getLocalDate, type LocalDate } from '@/domain/localDate';
-import { dismissErrorSnackbar, showSnackbar } from '@/store/snackbarStore';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
+import { dismissErrorSnackbar } from '@/store/snackbarStore';
 
 import { useDatabase } from '../useDatabase';
 import { useServices } from '../useServices';
@@ -32,7 +33,8 @@ export function useWrite<Input = void, Result = unknown>({
 }: WriteOptions<Input, Result>): Write<Input> {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const { clock, createId, logError } = useServices();
+  const { clock, createId } = useServices();
+  const reportError = useErrorReporter(COMMON_STRINGS.writeFailed);
 
   function commitWrite(input: Input): Promise<Result> {
     const now = clock.getCurrentTime();
@@ -49,9 +51,8 @@ export function useWrite<Input = void, Result = unknown>({
     return true;
   }
 
-  function reportFailure(error: unknown): boolean {
-    logError(error);
-    showSnackbar({ text: COMMON_STRINGS.writeFailed, isError: true });
+  function handleFailure(error: unknown): boolean {
+    reportError(error);
     return false;
   }
 
@@ -59,7 +60,7 @@ export function useWrite<Input = void, Result = unknown>({
     const observer = new MutationObserver(queryClient, { mutationFn: commitWrite });
     return observer
       .mutate(input)
-      .then((result) => publishResult(result, input), reportFailure)
+      .then((result) => publishResult(result, input), handleFailure)
       .finally(() => observer.reset());
   };
 }

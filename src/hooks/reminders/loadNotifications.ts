@@ -1,7 +1,7 @@
 import { ROUTES } from '@/constants/routes';
 import { NOTIFICATION_STRINGS } from '@/constants/strings/reminders';
 import type { SqlReader } from '@/database/database';
-import { selectNewestCleanse } from '@/database/repositories/cleanseRepository';
+import { selectOpenCleanse } from '@/database/repositories/cleanseRepository';
 import { selectGuidelineHeadings } from '@/database/repositories/guidelineRepository';
 import {
   selectReminders,
@@ -9,7 +9,6 @@ import {
 } from '@/database/repositories/reminderRepository';
 import { selectSettings } from '@/database/repositories/settingsRepository';
 import { selectWaterGlasses } from '@/database/repositories/waterRepository';
-import { isCleanseOpen } from '@/domain/cleanse';
 import type { GuidelineHeading } from '@/domain/guideline';
 import { getLocalDate } from '@/domain/localDate';
 import { computeReminderSchedule, type ReminderOccurrence } from '@/domain/reminderSchedule';
@@ -51,8 +50,8 @@ export async function loadNotifications(
 ): Promise<ReminderNotification[] | null> {
   const reminders = await selectReminders(reader);
   if (!reminders.some(({ isEnabled }) => isEnabled)) return null;
-  const cleanse = await selectNewestCleanse(reader);
-  if (!cleanse || !isCleanseOpen(cleanse)) return null;
+  const cleanse = await selectOpenCleanse(reader);
+  if (!cleanse) return null;
 
   const headings = await selectGuidelineHeadings(reader);
   // Not from the settings store, which lags behind the database during a restore.

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { ROUTES } from '@/constants/routes';
 import { useAppSettingsStore } from '@/store/appSettingsStore';
 import { setViewedDayNumber } from '@/store/calendarStore';
-import { cancelDialog, useOverlayStore } from '@/store/overlayStore';
+import { cancelDialog, isSheetOpen } from '@/store/overlayStore';
 
 import { useOpenTab, type TabName } from '../useOpenTab';
 import { useServices } from '../useServices';
@@ -14,8 +14,7 @@ const SUBSCRIPTION_DELAY_MS = 200;
 
 function openReminderPath(path: string, openTab: (tabName: TabName) => void): void {
   // Leaving the screen of an open sheet would discard what has been typed into it.
-  const isSheetOpen = useOverlayStore.getState().openSheetCount > 0;
-  if (isSheetOpen || !useAppSettingsStore.getState().onboarded) return;
+  if (isSheetOpen() || !useAppSettingsStore.getState().onboarded) return;
   cancelDialog();
   if (path === ROUTES.today) {
     setViewedDayNumber(null);
