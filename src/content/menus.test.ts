@@ -1,8 +1,9 @@
 import { AUTHORED_MENU, createContentCatalog } from '@tests/support/planFixtures';
 
 import { CLEANSE_DAY_NUMBERS, CLEANSE_WEEK_NUMBERS, getCleanseWeekNumber } from '@/domain/cleanse';
-import { getExceededDailyLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
+import { getExceededDailyLimitIds } from '@/domain/food/foodLimits';
 import { sumNutrients } from '@/domain/food/nutrition';
+import { SPROUT_INGREDIENT_IDS } from '@/domain/food/safetyNotes';
 import { MEAL_SLOTS } from '@/domain/meal/mealSlot';
 import { getDayNotes } from '@/domain/plan/dayNotes';
 import {

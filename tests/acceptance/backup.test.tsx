@@ -1,7 +1,7 @@
-import { createFakeFileTransfer } from '@dev/fakes/fakeFileTransfer';
 import type { ScenarioName } from '@dev/scenarios';
 import { screen } from '@testing-library/react-native';
 import { editSampleRow, readUserTables, SAMPLE_BACKUP_TEXT } from '@tests/support/backupFixtures';
+import { createFakeFileTransfer } from '@tests/support/fakeFileTransfer';
 import { renderApp } from '@tests/support/renderApp';
 import { openTab, pressButton } from '@tests/support/userActions';
 

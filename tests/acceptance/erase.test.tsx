@@ -1,6 +1,6 @@
-import { createFakeFileTransfer } from '@dev/fakes/fakeFileTransfer';
 import { screen } from '@testing-library/react-native';
 import { createSampleBackup, readUserTables } from '@tests/support/backupFixtures';
+import { createFakeFileTransfer } from '@tests/support/fakeFileTransfer';
 import { renderApp } from '@tests/support/renderApp';
 import { openTab, pressButton } from '@tests/support/userActions';
 

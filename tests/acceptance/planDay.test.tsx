@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
-import { createPreferences, INGREDIENTS_BY_ID } from '@tests/support/planFixtures';
+import { createPreferences } from '@tests/support/planFixtures';
 import { renderApp, type TestApp } from '@tests/support/renderApp';
 import { enterText, pressButton, pressControl } from '@tests/support/userActions';
 
+import { ingredientsById } from '@/content/ingredients';
 import type { Transaction } from '@/database/database';
 import { replanUpcomingDays } from '@/database/planning';
 import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRepository';
@@ -85,7 +86,7 @@ describe('a plan day', () => {
 
   it('says so in each slot when nothing fits', async () => {
     await openOnDay9('/(today)/plan-day/23', {
-      dislikedIngredientIds: [...INGREDIENTS_BY_ID.keys()],
+      dislikedIngredientIds: [...ingredientsById.keys()],
     });
     expect(screen.getAllByText('No recipe fits your preferences')).toHaveLength(4);
   });

@@ -4,11 +4,14 @@ import { upsertFoodPreferences } from '@/database/repositories/foodPreferencesRe
 import { replacePlanDays } from '@/database/repositories/planRepository';
 import { DEFAULT_FOOD_PREFERENCES } from '@/domain/food/foodPreferences';
 
+/** Has one preparation task. */
+export const SOAKED_RECIPE_ID = 'mango-chia-pudding';
+
 /** Replaces a day of the newest cleanse, so that a test does not depend on the authored menu. */
 export async function planRecipes(
   transaction: Transaction,
   dayNumber: number,
-  recipeIds: string[],
+  recipeIds: (string | null)[],
 ): Promise<void> {
   const cleanse = await selectNewestCleanse(transaction);
   const meals = recipeIds.map((recipeId, position) => ({

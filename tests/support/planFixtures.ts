@@ -1,18 +1,17 @@
 import { createRecipe } from '@tests/content/createRecipe';
 
-import { dayGuidelines, ingredients, recipes } from '@/content';
+import { dayGuidelines, recipes } from '@/content';
+import { ingredientsById } from '@/content/ingredients';
 import { DEFAULT_FOOD_PREFERENCES, type FoodPreferences } from '@/domain/food/foodPreferences';
-import { LIMITED_FOOD_IDS, type LimitedFoodAmounts } from '@/domain/food/foodSafety';
+import { LIMITED_FOOD_IDS, type LimitedFoodAmounts } from '@/domain/food/foodLimits';
 import { getRecipeNutrition, sumNutrients, type NutrientTotals } from '@/domain/food/nutrition';
 import type { MealSlot } from '@/domain/meal/mealSlot';
 import { createPlanCatalog, type PlanCatalog, type PlanRecipe } from '@/domain/plan/planCatalog';
 import type { PlanMeal } from '@/domain/plan/planMeal';
 
-export const INGREDIENTS_BY_ID = new Map(ingredients.map((item) => [item.id, item]));
-
 const STORED_RECIPES = recipes.map((recipe) => ({
   ...recipe,
-  nutrition: getRecipeNutrition(recipe, INGREDIENTS_BY_ID),
+  nutrition: getRecipeNutrition(recipe, ingredientsById),
 }));
 
 export const AUTHORED_MENU: PlanMeal[] = dayGuidelines.flatMap(({ dayNumber, meals }) =>
@@ -25,7 +24,7 @@ export function createPreferences(overrides: Partial<FoodPreferences> = {}): Foo
 
 /** The catalog of the real recipes. */
 export function createContentCatalog(overrides: Partial<FoodPreferences> = {}): PlanCatalog {
-  return createPlanCatalog(STORED_RECIPES, INGREDIENTS_BY_ID, createPreferences(overrides));
+  return createPlanCatalog(STORED_RECIPES, ingredientsById, createPreferences(overrides));
 }
 
 type PlanRecipeOverrides = Partial<Omit<PlanRecipe, 'nutrition' | 'limitedFoodAmounts'>> & {

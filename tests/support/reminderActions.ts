@@ -7,7 +7,7 @@ import { updateReminder } from '@/database/repositories/reminderRepository';
 import type { ReminderKind } from '@/domain/reminder';
 import { SYNCHRONIZATION_DELAY_MS } from '@/hooks/reminders/createReminderSynchronizer';
 
-import { planRecipes, SOAKED_RECIPE_ID } from './reminderFixtures';
+import { planRecipes, SOAKED_RECIPE_ID } from './kitchenFixtures';
 import { renderApp, type TestApp } from './renderApp';
 import { advanceTime } from './userActions';
 

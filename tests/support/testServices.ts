@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { fakeDateTimePicker } from '@dev/fakes/fakeDateTimePicker';
-import { createFakeFileTransfer } from '@dev/fakes/fakeFileTransfer';
 import { createFakeFruitFacts } from '@dev/fakes/fakeFruitFacts';
 import { createFakeReminderScheduler } from '@dev/fakes/fakeReminderScheduler';
 
 import type { Services } from '@/services/services';
 import type { SqliteDriver } from '@/services/sqliteDriver';
+
+import { createFakeFileTransfer } from './fakeFileTransfer';
 
 export function createTestServices(driver: SqliteDriver, clock: Services['clock']): Services {
   return {

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE } from '@/constants/tokens';
-import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery/grocery';
+import type { GroceryItem } from '@/domain/grocery/grocery';
 import { countCheckedItems, type GroceryListEntry } from '@/domain/grocery/groceryList';
+import type { RecipeTitlesById } from '@/domain/recipe/recipeSummary';
 import { useGroceryListEntries } from '@/hooks/queries/useGrocery';
 
 import { pageStyles } from '../layout/pageStyles';

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import { RADII, SPACING } from '@/constants/tokens';
-import type { GroceryItem, RecipeTitlesById } from '@/domain/grocery/grocery';
+import type { GroceryItem } from '@/domain/grocery/grocery';
 import { getQuantityTotal } from '@/domain/quantity/quantityTotal';
+import type { RecipeTitlesById } from '@/domain/recipe/recipeSummary';
 import { useDeleteGroceryItem, useSetGroceryItemChecked } from '@/hooks/queries/useGrocery';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';

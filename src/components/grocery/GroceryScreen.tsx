@@ -4,7 +4,8 @@ import { TAB_TITLES } from '@/constants/strings/common';
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
 import type { GroceryItem } from '@/domain/grocery/grocery';
 import { countCheckedItems } from '@/domain/grocery/groceryList';
-import { useGroceryItems, useRecipeTitles } from '@/hooks/queries/useGrocery';
+import { useGroceryItems } from '@/hooks/queries/useGrocery';
+import { useRecipeTitles } from '@/hooks/queries/useRecipes';
 
 import { IconButton } from '../common/IconButton';
 import { PageHeader } from '../layout/PageHeader';

@@ -1,4 +1,4 @@
-import type { LimitedFoodId } from '@/domain/food/foodSafety';
+import type { LimitedFoodId } from '@/domain/food/foodLimits';
 import { DAY_LIMITS, type EssentialDayLimitId } from '@/domain/plan/menuRules';
 
 type FormatInteger = (value: number) => string;

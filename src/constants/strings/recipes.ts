@@ -1,6 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import type { SafetyNoteId } from '@/domain/food/foodSafety';
+import type { SafetyNoteId } from '@/domain/food/safetyNotes';
 import type { RecipeCategory } from '@/domain/recipe/recipe';
 
 import { formatCount } from './common';

@@ -1,5 +1,6 @@
-import { FOOD_LIMITS, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
+import { FOOD_LIMITS } from '@/domain/food/foodLimits';
 import { getIngredient } from '@/domain/food/ingredient';
+import { SPROUT_INGREDIENT_IDS } from '@/domain/food/safetyNotes';
 import { getUnitFamily, UNITS } from '@/domain/quantity/quantity';
 import { FORBIDDEN_FOOD_PATTERN } from '@tests/content/forbiddenFoods';
 import { findDuplicates } from '@tests/content/recipeRules';

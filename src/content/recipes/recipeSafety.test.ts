@@ -1,5 +1,6 @@
 import { ingredientsById } from '@/content/ingredients';
-import { getExceededServingLimitIds, SPROUT_INGREDIENT_IDS } from '@/domain/food/foodSafety';
+import { getExceededServingLimitIds } from '@/domain/food/foodLimits';
+import { SPROUT_INGREDIENT_IDS } from '@/domain/food/safetyNotes';
 import { hasIngredient, RECIPE_CATEGORIES, type Recipe } from '@/domain/recipe/recipe';
 import { FORBIDDEN_FOOD_PATTERN } from '@tests/content/forbiddenFoods';
 import {

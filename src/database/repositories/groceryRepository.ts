@@ -1,10 +1,5 @@
 import type { IngredientsById } from '@/domain/food/ingredient';
-import type {
-  GroceryAddition,
-  GroceryInput,
-  GroceryItem,
-  RecipeTitlesById,
-} from '@/domain/grocery/grocery';
+import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery/grocery';
 import { applyGroceryEdit } from '@/domain/grocery/groceryAdditions';
 import {
   getGroceryReversal,
@@ -78,14 +73,6 @@ async function selectLastSequenceNumber(reader: SqlReader): Promise<number> {
 /** Oldest first. */
 export function selectGroceryItems(reader: SqlReader): Promise<GroceryItem[]> {
   return selectItemsWhere(reader, 'TRUE');
-}
-
-/** Includes retired recipes, which an item may still have as a source. */
-export async function selectRecipeTitles(reader: SqlReader): Promise<RecipeTitlesById> {
-  const rows = await reader.selectRows<{ id: string; title: string }>(
-    'SELECT id, title FROM recipe',
-  );
-  return new Map(rows.map(({ id, title }) => [id, title]));
 }
 
 /** Writes `items` as they are, without merging; this also restores deleted items. */

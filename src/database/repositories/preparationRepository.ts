@@ -7,7 +7,7 @@ import {
 } from '@/domain/plan/preparation';
 
 import type { SqlReader, Transaction } from '../database';
-import { selectPlannedMeals } from './planRepository';
+import { selectPlanMeals, selectPlannedMeals } from './planRepository';
 
 interface PreparationRow extends Omit<
   RecipePreparation,
@@ -66,4 +66,33 @@ export function savePreparationCompletion(
        ON CONFLICT DO NOTHING`
     : 'DELETE FROM completed_preparation WHERE date = ? AND recipe_id = ? AND ingredient_id = ?';
   return transaction.runStatement(statement, [task.mealDate, task.recipeId, task.ingredient.id]);
+}
+
+/**
+ * Returns the days for which `selectPreparationTasks` has an incomplete task, in two statements
+ * for the whole cleanse.
+ */
+export async function selectUnpreparedDayNumbers(
+  reader: SqlReader,
+  cleanse: Cleanse,
+): Promise<number[]> {
+  const meals = (await selectPlanMeals(reader, cleanse.id)).map(({ dayNumber, recipeId }) => ({
+    dayNumber,
+    recipeId,
+    date: getCleanseDayDate(cleanse.startDate, dayNumber),
+  }));
+  const rows = await reader.selectRows<{ dayNumber: number }>(
+    `SELECT DISTINCT meal.value ->> 'dayNumber' AS dayNumber
+     FROM json_each(?) AS meal
+     JOIN recipe ON recipe.id = meal.value ->> 'recipeId'
+     JOIN json_each(recipe.advance_preparations_json) AS task
+     WHERE NOT EXISTS (
+       SELECT 1 FROM completed_preparation
+       WHERE date = meal.value ->> 'date' AND recipe_id = recipe.id
+         AND ingredient_id = task.value ->> 'ingredientId'
+     )
+     ORDER BY dayNumber`,
+    [JSON.stringify(meals)],
+  );
+  return rows.map(({ dayNumber }) => dayNumber);
 }

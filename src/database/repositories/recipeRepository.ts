@@ -1,6 +1,6 @@
 import type { Ingredient, IngredientsById } from '@/domain/food/ingredient';
 import type { RecipeIngredient } from '@/domain/recipe/recipe';
-import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
+import type { RecipeTitlesById, StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { selectFirstRow, type SqlReader } from '../database';
 
@@ -60,6 +60,14 @@ export async function selectRecipe(
 ): Promise<StoredRecipe | null> {
   const row = await selectFirstRow<JsonRow>(reader, `${SELECT_RECIPES} WHERE id = ?`, [recipeId]);
   return row && parseRecipe(row);
+}
+
+/** Includes retired recipes, which a grocery item may still have as a source. */
+export async function selectRecipeTitles(reader: SqlReader): Promise<RecipeTitlesById> {
+  const rows = await reader.selectRows<{ id: string; title: string }>(
+    'SELECT id, title FROM recipe',
+  );
+  return new Map(rows.map(({ id, title }) => [id, title]));
 }
 
 export async function selectIngredientsById(reader: SqlReader): Promise<IngredientsById> {

@@ -1,4 +1,3 @@
-import { getCleanseDayDate, type Cleanse } from '@/domain/cleanse';
 import {
   createDefaultReminder,
   REMINDER_KINDS,
@@ -8,7 +7,6 @@ import {
 
 import type { SqlReader, Transaction } from '../database';
 import { insertRows } from '../insertRows';
-import { selectPlanMeals } from './planRepository';
 
 export interface ReminderChange extends Partial<Reminder> {
   kind: ReminderKind;
@@ -35,33 +33,4 @@ export async function updateReminder(
     .map((reminder) => ({ ...reminder, ...change }))
     .map(({ kind, isEnabled, time }) => ({ kind, is_enabled: Number(isEnabled), time }));
   await insertRows(transaction, 'reminder', rows, 'kind');
-}
-
-/**
- * Returns the days for which `selectPreparationTasks` has an incomplete task, in two statements
- * for the whole cleanse.
- */
-export async function selectUnpreparedDayNumbers(
-  reader: SqlReader,
-  cleanse: Cleanse,
-): Promise<number[]> {
-  const meals = (await selectPlanMeals(reader, cleanse.id)).map(({ dayNumber, recipeId }) => ({
-    dayNumber,
-    recipeId,
-    date: getCleanseDayDate(cleanse.startDate, dayNumber),
-  }));
-  const rows = await reader.selectRows<{ dayNumber: number }>(
-    `SELECT DISTINCT meal.value ->> 'dayNumber' AS dayNumber
-     FROM json_each(?) AS meal
-     JOIN recipe ON recipe.id = meal.value ->> 'recipeId'
-     JOIN json_each(recipe.advance_preparations_json) AS task
-     WHERE NOT EXISTS (
-       SELECT 1 FROM completed_preparation
-       WHERE date = meal.value ->> 'date' AND recipe_id = recipe.id
-         AND ingredient_id = task.value ->> 'ingredientId'
-     )
-     ORDER BY dayNumber`,
-    [JSON.stringify(meals)],
-  );
-  return rows.map(({ dayNumber }) => dayNumber);
 }

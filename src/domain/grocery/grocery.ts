@@ -22,8 +22,6 @@ export interface GroceryItem extends GroceryAddition {
   createdAt: string;
 }
 
-export type RecipeTitlesById = ReadonlyMap<string, string>;
-
 /** The text of the add and edit forms, as typed. */
 export interface GroceryInput {
   name: string;

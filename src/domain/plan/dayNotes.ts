@@ -1,4 +1,4 @@
-import { getExceededDailyLimitIds, type LimitedFoodId } from '@/domain/food/foodSafety';
+import { getExceededDailyLimitIds, type LimitedFoodId } from '@/domain/food/foodLimits';
 
 import { getMissedEssentialLimitIds, type EssentialDayLimitId } from './menuRules';
 import { getMealRecipes, type PlanCatalog } from './planCatalog';

@@ -3,7 +3,7 @@ import {
   getLimitedFoodAmounts,
   isHighOxalateDrink,
   type LimitedFoodAmounts,
-} from '@/domain/food/foodSafety';
+} from '@/domain/food/foodLimits';
 import { getIngredient, type IngredientsById } from '@/domain/food/ingredient';
 import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 

@@ -1,4 +1,4 @@
-import { getExceededDailyLimitIds } from '@/domain/food/foodSafety';
+import { getExceededDailyLimitIds } from '@/domain/food/foodLimits';
 import { sumValues } from '@/domain/numbers';
 
 import type { MealContext } from './mealContext';

@@ -10,3 +10,5 @@ export interface RecipeSummary extends Pick<Recipe, 'id' | 'title' | 'category' 
 
 /** A whole recipe as the database returns it. */
 export type StoredRecipe = Omit<Recipe, 'illustration'> & RecipeSummary;
+
+export type RecipeTitlesById = ReadonlyMap<string, string>;

@@ -10,19 +10,13 @@ import {
   editGroceryItem,
   revertGroceryAddition,
   selectGroceryItems,
-  selectRecipeTitles,
   setGroceryItemChecked,
   upsertGroceryItems,
   type GroceryCheck,
   type GroceryEdit,
 } from '@/database/repositories/groceryRepository';
 import { selectIngredientsById } from '@/database/repositories/recipeRepository';
-import type {
-  GroceryAddition,
-  GroceryInput,
-  GroceryItem,
-  RecipeTitlesById,
-} from '@/domain/grocery/grocery';
+import type { GroceryAddition, GroceryInput, GroceryItem } from '@/domain/grocery/grocery';
 import { createManualGroceryAddition } from '@/domain/grocery/groceryAdditions';
 import { createGroceryListEntries, type GroceryListEntry } from '@/domain/grocery/groceryList';
 import type { GroceryChange, GroceryReceipt } from '@/domain/grocery/groceryMerge';
@@ -52,14 +46,6 @@ export function useGroceryItems(): GroceryItem[] | undefined {
 /** An unchanged entry keeps its identity, so that a tick renders no other cell of the list. */
 export function useGroceryListEntries(): GroceryListEntry[] | undefined {
   return useItemsQuery(createGroceryListEntries);
-}
-
-export function useRecipeTitles(): RecipeTitlesById | undefined {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: createQueryKey('content', 'recipeTitles'),
-    queryFn: () => selectRecipeTitles(database),
-  }).data;
 }
 
 export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {

@@ -4,9 +4,10 @@ import {
   selectIngredientsById,
   selectRecipe,
   selectRecipes,
+  selectRecipeTitles,
 } from '@/database/repositories/recipeRepository';
 import type { IngredientsById } from '@/domain/food/ingredient';
-import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
+import type { RecipeTitlesById, StoredRecipe } from '@/domain/recipe/recipeSummary';
 
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';
@@ -26,6 +27,14 @@ export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
   return useQuery({
     queryKey: createQueryKey('content', 'recipe', recipeId),
     queryFn: () => selectRecipe(database, recipeId),
+  }).data;
+}
+
+export function useRecipeTitles(): RecipeTitlesById | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipeTitles'),
+    queryFn: () => selectRecipeTitles(database),
   }).data;
 }
 

@@ -3,10 +3,8 @@ import { NOTIFICATION_STRINGS } from '@/constants/strings/reminders';
 import type { SqlReader } from '@/database/database';
 import { selectOpenCleanse } from '@/database/repositories/cleanseRepository';
 import { selectGuidelineHeadings } from '@/database/repositories/guidelineRepository';
-import {
-  selectReminders,
-  selectUnpreparedDayNumbers,
-} from '@/database/repositories/reminderRepository';
+import { selectUnpreparedDayNumbers } from '@/database/repositories/preparationRepository';
+import { selectReminders } from '@/database/repositories/reminderRepository';
 import { selectSettings } from '@/database/repositories/settingsRepository';
 import { selectWaterGlasses } from '@/database/repositories/waterRepository';
 import type { GuidelineHeading } from '@/domain/guideline';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ALLERGEN_LABELS, EQUIPMENT_LABELS, joinDetails } from '@/constants/strings/common';
 import { RECIPE_STRINGS as STRINGS, SAFETY_NOTES } from '@/constants/strings/recipes';
 import { getRecipeAllergens } from '@/domain/food/allergens';
-import { getRecipeSafetyNoteIds } from '@/domain/food/foodSafety';
+import { getRecipeSafetyNoteIds } from '@/domain/food/safetyNotes';
 
 import { AppText } from '../../common/AppText';
 import { RowGroup } from '../../common/RowGroup';

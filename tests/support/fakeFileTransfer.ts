@@ -1,6 +1,6 @@
 import type { FileTransfer, TextFile } from '@/services/fileTransfer';
 
-export interface FakeFileTransfer extends FileTransfer {
+interface FakeFileTransfer extends FileTransfer {
   /** Every shared file, oldest first. */
   sharedFiles: TextFile[];
   /** The names of the shared files that `deleteCachedFiles` has not deleted. */

@@ -1,12 +1,7 @@
 import { ingredientsById } from '@/content/ingredients';
 import { createRecipe } from '@tests/content/createRecipe';
 
-import {
-  getExceededDailyLimitIds,
-  getExceededServingLimitIds,
-  getLimitedFoodAmounts,
-  getRecipeSafetyNoteIds,
-} from './foodSafety';
+import { getRecipeSafetyNoteIds } from './safetyNotes';
 
 describe('getRecipeSafetyNoteIds', () => {
   it.each([
@@ -47,43 +42,5 @@ describe('getRecipeSafetyNoteIds', () => {
       ],
     });
     expect(getRecipeSafetyNoteIds(recipe, ingredientsById)).toEqual(['refrigerated_soaking']);
-  });
-});
-
-describe('food limits', () => {
-  const leafRecipe = createRecipe({
-    servings: 2,
-    ingredients: [
-      { ingredientId: 'spinach', amount: 2, unit: 'cup' },
-      { ingredientId: 'chard', amount: 1, unit: 'cup' },
-    ],
-  });
-  const leafAmounts = getLimitedFoodAmounts(leafRecipe, ingredientsById);
-
-  it('combines spinach and chard in grams per serving', () => {
-    expect(leafAmounts.oxalate_leaves).toBe(48);
-  });
-
-  it.each([
-    ['smoothie', ['oxalate_leaves']],
-    ['salad', []],
-  ] as const)('for 48 g of leaves in a %s reports %j', (category, expectedIds) => {
-    expect(getExceededServingLimitIds({ ...leafRecipe, category }, ingredientsById)).toEqual(
-      expectedIds,
-    );
-  });
-
-  it.each([
-    [3, []],
-    [4, ['flax']],
-  ])('for %d tsp of flaxseed reports %j', (amount, expectedIds) => {
-    const recipe = createRecipe({
-      ingredients: [{ ingredientId: 'flaxseed', amount, unit: 'tsp' }],
-    });
-    expect(getExceededServingLimitIds(recipe, ingredientsById)).toEqual(expectedIds);
-  });
-
-  it('adds the servings of a day', () => {
-    expect(getExceededDailyLimitIds([leafAmounts, leafAmounts])).toEqual(['oxalate_leaves']);
   });
 });
