@@ -15,11 +15,11 @@ function getFirstOfForm(form: IllustrationForm): StyledRecipe {
 }
 
 describe('drawRecipe', () => {
-  it.each(ILLUSTRATION_FORMS)('returns the same SVG on every call for the %s form', (form) => {
+  test.each(ILLUSTRATION_FORMS)('returns the same SVG on every call for the %s form', (form) => {
     expect(drawRecipe(getFirstOfForm(form))).toBe(drawRecipe(getFirstOfForm(form)));
   });
 
-  it('returns a different SVG when only the recipe id differs', () => {
+  test('returns a different SVG when only the recipe id differs', () => {
     const { recipe, style } = getFirstOfForm('soup');
 
     expect(drawRecipe({ recipe: { ...recipe, id: 'first-id' }, style })).not.toBe(
@@ -27,7 +27,7 @@ describe('drawRecipe', () => {
     );
   });
 
-  it('writes only finite numbers for every recipe', () => {
+  test('writes only finite numbers for every recipe', () => {
     const invalidRecipes = styledRecipes.filter((styledRecipe) =>
       /NaN|Infinity|undefined/.test(drawRecipe(styledRecipe)),
     );

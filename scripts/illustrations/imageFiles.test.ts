@@ -30,15 +30,15 @@ async function getDistinctSizes(filePaths: string[]): Promise<string[]> {
 }
 
 describe('recipe image files', () => {
-  it('include a detail image and a thumbnail for every recipe', () => {
+  test('include a detail image and a thumbnail for every recipe', () => {
     expect(expectedFileNames.filter((fileName) => !fileNames.includes(fileName))).toEqual([]);
   });
 
-  it('include no image without a recipe', () => {
+  test('include no image without a recipe', () => {
     expect(fileNames.filter((fileName) => !expectedFileNames.includes(fileName))).toEqual([]);
   });
 
-  it('include no two images with identical bytes', () => {
+  test('include no two images with identical bytes', () => {
     const hashes = getFilePaths(RECIPE_IMAGE_DIRECTORY).map((filePath) =>
       createHash('sha256').update(readFileSync(filePath)).digest('hex'),
     );
@@ -48,14 +48,14 @@ describe('recipe image files', () => {
     ).toEqual([]);
   });
 
-  it('decode to the thumbnail size or the detail size', async () => {
+  test('decode to the thumbnail size or the detail size', async () => {
     expect(await getDistinctSizes(getFilePaths(RECIPE_IMAGE_DIRECTORY))).toEqual([
       '264x264',
       '800x640',
     ]);
   });
 
-  it('total at most 7 MB together with the Learn headers', () => {
+  test('total at most 7 MB together with the Learn headers', () => {
     const filePaths = [
       ...getFilePaths(RECIPE_IMAGE_DIRECTORY),
       ...getFilePaths(LEARN_IMAGE_DIRECTORY),
@@ -68,7 +68,7 @@ describe('recipe image files', () => {
 });
 
 describe('RECIPE_IMAGES', () => {
-  it('requires the images of exactly the recipes in the catalogue', () => {
+  test('requires the images of exactly the recipes in the catalogue', () => {
     const requiredFileNames = readFileSync(RECIPE_INDEX_PATH, 'utf8').match(/[\w-]+\.webp/g);
 
     expect(requiredFileNames?.sort()).toEqual([...expectedFileNames].sort());
@@ -76,7 +76,7 @@ describe('RECIPE_IMAGES', () => {
 });
 
 describe('Learn header files', () => {
-  it('decode to 900x420', async () => {
+  test('decode to 900x420', async () => {
     expect(await getDistinctSizes(getFilePaths(LEARN_IMAGE_DIRECTORY))).toEqual(['900x420']);
   });
 });

@@ -12,11 +12,11 @@ function getIdsWithRepeatedSurface(list: StyledRecipe[]): string[] {
 }
 
 describe('assignSceneStyles', () => {
-  it('gives neighbours in title order different surface colours', () => {
+  test('gives neighbours in title order different surface colours', () => {
     expect(getIdsWithRepeatedSurface(styledRecipes)).toEqual([]);
   });
 
-  it.each(RECIPE_CATEGORIES)(
+  test.each(RECIPE_CATEGORIES)(
     'gives neighbours in the %s category different surface colours',
     (category) => {
       expect(
@@ -27,7 +27,7 @@ describe('assignSceneStyles', () => {
     },
   );
 
-  it('does not depend on the order of its input', () => {
+  test('does not depend on the order of its input', () => {
     expect(assignSceneStyles([...recipes].reverse())).toEqual(styledRecipes);
   });
 });

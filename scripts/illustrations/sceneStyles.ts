@@ -6,7 +6,7 @@ import { createRandom } from './graphics/random';
 import { SURFACE_PATTERN_NAMES, type SurfacePattern } from './scene/surfaces';
 import type { Glaze } from './scene/vessels';
 
-export interface SceneStyle {
+interface SceneStyle {
   surfaceColor: string;
   surfacePattern: SurfacePattern;
   glaze: Glaze;

@@ -1,4 +1,4 @@
-/** Paths for `router`. One with no tab group opens within the current tab, so Back returns there. */
+/** A path with no tab group opens within the current tab, so Back returns there. */
 export const ROUTES = {
   today: '/(tabs)/(today)',
   settings: '/settings',

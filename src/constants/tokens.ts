@@ -123,5 +123,5 @@ export const MAX_FONT_SCALE = 2;
 export const BACKGROUND_GRADIENT_HEIGHT = 380;
 export const PRIMARY_GLOW = '0 8px 20px rgba(116, 64, 224, 0.32)';
 export const FLOATING_SHADOW = '0 6px 18px rgba(6, 4, 14, 0.3)';
-/** How far beyond the viewport a virtualised list renders; FlashList's default differs by platform. */
+/** How far beyond the viewport a list renders. FlashList's default differs by platform. */
 export const LIST_DRAW_DISTANCE = 250;

@@ -5,19 +5,19 @@ import { equipmentItems } from './equipment';
 const equipmentIds = equipmentItems.map((item) => item.id);
 
 describe('equipmentItems', () => {
-  it('has at least 16 items', () => {
+  test('has at least 16 items', () => {
     expect(equipmentItems.length).toBeGreaterThanOrEqual(16);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(equipmentIds).toEqual([...new Set(equipmentIds)]);
   });
 
-  it.each(RECIPE_EQUIPMENT_IDS)('includes the recipe equipment %s', (equipmentId) => {
+  test.each(RECIPE_EQUIPMENT_IDS)('includes the recipe equipment %s', (equipmentId) => {
     expect(equipmentIds).toContain(equipmentId);
   });
 
-  it.each(equipmentItems)('gives $id a name, a purpose and a category', (item) => {
+  test.each(equipmentItems)('gives $id a name, a purpose and a category', (item) => {
     expect(item).toMatchObject({
       name: expect.stringMatching(/\w/),
       purpose: expect.stringMatching(/\w.*\.$/),
@@ -25,11 +25,11 @@ describe('equipmentItems', () => {
     });
   });
 
-  it.each(['knife', 'blender', 'vitamin-b12', 'iodised-salt'])('marks %s essential', (id) => {
+  test.each(['knife', 'blender', 'vitamin-b12', 'iodised-salt'])('marks %s essential', (id) => {
     expect(equipmentItems).toContainEqual(expect.objectContaining({ id, isEssential: true }));
   });
 
-  it.each(['juicer', 'food-processor', 'spiraliser', 'mandoline'])('marks %s optional', (id) => {
+  test.each(['juicer', 'food-processor', 'spiraliser', 'mandoline'])('marks %s optional', (id) => {
     expect(equipmentItems).toContainEqual(expect.objectContaining({ id, isEssential: false }));
   });
 });

@@ -42,31 +42,31 @@ function findRecipeIds(
 }
 
 describe('the daily menus', () => {
-  it('cover 28 days', () => {
+  test('cover 28 days', () => {
     expect(dayMenus).toHaveLength(28);
   });
 
-  it('name only existing recipes, each in a slot that it suits', () => {
+  test('name only existing recipes, each in a slot that it suits', () => {
     const invalidMeals = AUTHORED_MENU.filter(
       (meal) => !findMealRecipe(meal, catalog)?.slots.includes(meal.slot),
     );
     expect(invalidMeals).toEqual([]);
   });
 
-  it('fill all four slots, in slot order', () => {
+  test('fill all four slots, in slot order', () => {
     const slotOrders = dayMenus.map((meals) => [...new Set(meals.map(({ slot }) => slot))]);
     expect(slotOrders).toEqual(CLEANSE_DAY_NUMBERS.map(() => MEAL_SLOTS));
   });
 
-  it('have four or five different recipes a day', () => {
+  test('have four or five different recipes a day', () => {
     expect(findDays((recipes) => recipes.length > 5 || new Set(recipes).size < 4)).toEqual([]);
   });
 
-  it.each(Object.keys(DAY_LIMITS) as DayLimitId[])('keep %s on every day', (limitId) => {
+  test.each(Object.keys(DAY_LIMITS) as DayLimitId[])('keep %s on every day', (limitId) => {
     expect(findDays((recipes) => getDayDeviations(recipes)[limitId] > 0)).toEqual([]);
   });
 
-  it('have the 45 to 70 g of fibre that the guideline of day 2 states', () => {
+  test('have the 45 to 70 g of fibre that the guideline of day 2 states', () => {
     const dayNumbers = findDays((recipes) => {
       const unstrained = recipes.filter(({ category }) => category !== 'juice');
       const fiberG = Math.round(sumNutrients(unstrained.map(({ nutrition }) => nutrition)).fiberG);
@@ -75,38 +75,38 @@ describe('the daily menus', () => {
     expect(dayNumbers).toEqual([]);
   });
 
-  it('keep the daily food safety limits', () => {
+  test('keep the daily food safety limits', () => {
     const exceededFoodIds = CLEANSE_DAY_NUMBERS.flatMap((dayNumber) =>
       getExceededDailyLimitIds(getDayRecipes(dayNumber).map((recipe) => recipe.limitedFoodAmounts)),
     );
     expect(exceededFoodIds).toEqual([]);
   });
 
-  it('have no high-oxalate drinks on consecutive days', () => {
+  test('have no high-oxalate drinks on consecutive days', () => {
     const dayNumbers = CLEANSE_DAY_NUMBERS.filter(
       (dayNumber) => getDayNotes(AUTHORED_MENU, dayNumber, catalog).hasConsecutiveOxalateDrinks,
     );
     expect(dayNumbers).toEqual([]);
   });
 
-  it('never repeat a recipe on consecutive days', () => {
+  test('never repeat a recipe on consecutive days', () => {
     const dayNumbers = findDays((recipes, dayNumber) =>
       recipes.some((recipe) => getDayRecipes(dayNumber + 1).includes(recipe)),
     );
     expect(dayNumbers).toEqual([]);
   });
 
-  it('need no advance preparation for day 1', () => {
+  test('need no advance preparation for day 1', () => {
     expect(getDayRecipes(1).flatMap((recipe) => recipe.advancePreparations)).toEqual([]);
   });
 
-  it('need only basic equipment in week 1', () => {
+  test('need only basic equipment in week 1', () => {
     expect(findRecipeIds(getWeekRecipes(1), (recipe) => !needsOnlyBasicEquipment(recipe))).toEqual(
       [],
     );
   });
 
-  it('never require grapefruit or sprouts, which some people must avoid', () => {
+  test('never require grapefruit or sprouts, which some people must avoid', () => {
     const avoidedIds = ['grapefruit', ...SPROUT_INGREDIENT_IDS];
     const recipeIds = findRecipeIds(getMealRecipes(AUTHORED_MENU, catalog), ({ ingredients }) =>
       ingredients.some((line) => avoidedIds.includes(line.ingredientId) && !line.isOptional),
@@ -119,16 +119,16 @@ describe.each(CLEANSE_WEEK_NUMBERS)('the menus of week %i', (weekNumber) => {
   const recipes = getWeekRecipes(weekNumber);
   const produceIds = recipes.flatMap((recipe) => [...new Set(recipe.produceIds)]);
 
-  it('need at most 40 distinct produce items', () => {
+  test('need at most 40 distinct produce items', () => {
     expect(new Set(produceIds).size).toBeLessThanOrEqual(MAX_WEEKLY_PRODUCE_COUNT);
   });
 
-  it('use at least two thirds of their produce items in more than one recipe', () => {
+  test('use at least two thirds of their produce items in more than one recipe', () => {
     const reusedIds = produceIds.filter((id, index) => produceIds.indexOf(id) !== index);
     expect(new Set(reusedIds).size / new Set(produceIds).size).toBeGreaterThanOrEqual(2 / 3);
   });
 
-  it('use a recipe at most twice', () => {
+  test('use a recipe at most twice', () => {
     const overusedIds = findRecipeIds(
       recipes,
       (recipe) => recipes.filter((other) => other === recipe).length > MAX_WEEKLY_RECIPE_USE_COUNT,

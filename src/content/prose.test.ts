@@ -25,27 +25,27 @@ function findSentences(pattern: RegExp): string[] {
 }
 
 describe.each(documents)('text of $id', ({ text }) => {
-  it('makes no banned health claim', () => {
+  test('makes no banned health claim', () => {
     expect(text).not.toMatch(BANNED_CLAIM);
   });
 
-  it('uses only the supported Markdown subset', () => {
+  test('uses only the supported Markdown subset', () => {
     expect(text).not.toMatch(UNSUPPORTED_MARKDOWN);
   });
 });
 
 describe('all prose', () => {
-  it('mentions toxins only to state the evidence', () => {
+  test('mentions toxins only to state the evidence', () => {
     expect(findSentences(/toxin/i)).toEqual([
       'The US National Institutes of Health finds no convincing evidence that cleanses remove toxins or improve health.',
     ]);
   });
 
-  it('mentions fasting only as "no fasting"', () => {
+  test('mentions fasting only as "no fasting"', () => {
     expect(findSentences(/(?<!no )\bfasting\b/i)).toEqual([]);
   });
 
-  it('mentions laxatives and enemas only in the article that warns against them', () => {
+  test('mentions laxatives and enemas only in the article that warns against them', () => {
     const matches = documents.filter(({ text }) => /laxative|enema|colonic/i.test(text));
 
     expect(matches.map(({ id }) => id)).toEqual(['skip-laxatives']);

@@ -9,15 +9,15 @@ describe.each([
 ])('%s ids', (_kind, listedIds, entries) => {
   const contentIds = entries.map(({ id }) => id);
 
-  it('stay in the content once published, because backups refer to them', () => {
+  test('stay in the content once published, because backups refer to them', () => {
     expect(listedIds.filter((id) => !contentIds.includes(id))).toEqual([]);
   });
 
-  it('are listed in tests/content/publishedIds.json', () => {
+  test('are listed in tests/content/publishedIds.json', () => {
     expect(contentIds.filter((id) => !listedIds.includes(id))).toEqual([]);
   });
 });
 
-it('has no recipe id that is both current and retired', () => {
+test('has no recipe id that is both current and retired', () => {
   expect(findDuplicates([...recipes, ...retiredRecipes].map(({ id }) => id))).toEqual([]);
 });

@@ -16,7 +16,7 @@ export interface Content {
   equipmentItems: readonly EquipmentItem[];
 }
 
-export interface ContentRows {
+interface ContentRows {
   ingredient: TableRow[];
   recipe: TableRow[];
   recipe_ingredient: TableRow[];

@@ -14,8 +14,9 @@ export interface Database extends SqlReader {
 }
 
 /**
- * Runs each transaction alone, and the reads between two transactions together. expo-sqlite's `withTransactionAsync` is not isolated:
- * an unrelated concurrent statement joins the open transaction and is lost on rollback.
+ * Runs each transaction exclusively, and the reads between two transactions concurrently.
+ * expo-sqlite's `withTransactionAsync` is not isolated: an unrelated concurrent statement joins the
+ * open transaction and is lost on rollback.
  */
 export function createDatabase(driver: SqliteDriver): Database {
   let lastTransaction: Promise<unknown> = Promise.resolve();

@@ -73,11 +73,11 @@ async function selectNutConflicts(cleanseId: string | null): Promise<PlanMeal[]>
 }
 
 describe('the next cleanse’s plan', () => {
-  it('is the authored menu on a fresh install', async () => {
+  test('is the authored menu on a fresh install', async () => {
     expect(await selectPlanMeals(database, null)).toEqual(AUTHORED_MENU);
   });
 
-  it('passes to the cleanse that starts, with the user’s choices', async () => {
+  test('passes to the cleanse that starts, with the user’s choices', async () => {
     await chooseMeal(NUT_FREE_CHOICE);
     await startTestCleanse();
     expect(await selectPlanMeals(database, 'first')).toEqual(
@@ -85,13 +85,13 @@ describe('the next cleanse’s plan', () => {
     );
   });
 
-  it('has none of the choices that passed to a cleanse', async () => {
+  test('has none of the choices that passed to a cleanse', async () => {
     await chooseMeal(NUT_FREE_CHOICE);
     await startTestCleanse();
     expect(await selectPlanMeals(database, null)).toEqual(AUTHORED_MENU);
   });
 
-  it('passes its shopped days to the cleanse that starts', async () => {
+  test('passes its shopped days to the cleanse that starts', async () => {
     await database.runTransaction((transaction) =>
       transaction.runStatement("INSERT INTO shopped_day VALUES (NULL, 1, '{}')"),
     );
@@ -101,20 +101,20 @@ describe('the next cleanse’s plan', () => {
     ]);
   });
 
-  it('gives a cleanse that starts in the past 28 days that fit', async () => {
+  test('gives a cleanse that starts in the past 28 days that fit', async () => {
     await savePreferences(NO_TREE_NUTS);
     await startTestCleanse();
     expect(await selectNutConflicts('first')).toEqual([]);
   });
 
-  it('fits preferences that were saved before the last cleanse', async () => {
+  test('fits preferences that were saved before the last cleanse', async () => {
     await savePreferences(NO_TREE_NUTS);
     await startTestCleanse();
     await abandonCleanse();
     expect(await selectNutConflicts(null)).toEqual([]);
   });
 
-  it('fits preferences that were saved during the last cleanse', async () => {
+  test('fits preferences that were saved during the last cleanse', async () => {
     await startTestCleanse();
     await savePreferences(NO_TREE_NUTS);
     await abandonCleanse();
@@ -125,20 +125,20 @@ describe('the next cleanse’s plan', () => {
 describe('during a cleanse', () => {
   beforeEach(() => startTestCleanse());
 
-  it('new preferences leave conflicts on past days only', async () => {
+  test('new preferences leave conflicts on past days only', async () => {
     await savePreferences(NO_TREE_NUTS);
     expect(await selectNutConflicts('first')).toEqual(
       AUTHORED_MENU.filter((meal) => meal.dayNumber < 9 && !hasFittingRecipe(meal, nutFreeCatalog)),
     );
   });
 
-  it('removing a restriction restores the authored menu', async () => {
+  test('removing a restriction restores the authored menu', async () => {
     await savePreferences(NO_TREE_NUTS);
     await savePreferences({});
     expect(await selectPlanMeals(database, 'first')).toEqual(AUTHORED_MENU);
   });
 
-  it('a new household size changes no meal', async () => {
+  test('a new household size changes no meal', async () => {
     await savePreferences(NO_TREE_NUTS);
     await chooseMeal(NUT_FREE_CHOICE);
     const expectedPlan = await selectPlanMeals(database, 'first');
@@ -146,7 +146,7 @@ describe('during a cleanse', () => {
     expect(await selectPlanMeals(database, 'first')).toEqual(expectedPlan);
   });
 
-  it('a content update replaces a retired recipe on an upcoming day', async () => {
+  test('a content update replaces a retired recipe on an upcoming day', async () => {
     const retiredId = 'grapefruit-rosemary-juice';
     await chooseMeal({ dayNumber: 10, position: 3, recipeId: retiredId });
     const recipes = content.recipes.filter(({ id }) => id !== retiredId);
@@ -157,24 +157,24 @@ describe('during a cleanse', () => {
     expect(await selectPlanMeals(database, 'first')).toEqual(AUTHORED_MENU);
   });
 
-  it('a choice for a past day is rejected', async () => {
+  test('a choice for a past day is rejected', async () => {
     await expect(chooseMeal({ ...NUT_FREE_CHOICE, dayNumber: 8 })).rejects.toThrow(
       'dayNumber must be at least 9, received 8',
     );
   });
 
-  it('a choice with an excluded allergen is rejected', async () => {
+  test('a choice with an excluded allergen is rejected', async () => {
     await savePreferences(NO_TREE_NUTS);
     await expect(chooseMeal(ALMOND_CHOICE)).rejects.toThrow('must fit the food preferences');
   });
 
-  it('a reset returns the day to the default plan', async () => {
+  test('a reset returns the day to the default plan', async () => {
     await chooseMeal(NUT_FREE_CHOICE);
     await database.runTransaction((transaction) => resetPlanDay(transaction, 10, CURRENT_DATE));
     expect(await selectPlanMeals(database, 'first')).toEqual(AUTHORED_MENU);
   });
 
-  it('an undo does not restore a recipe that has since been excluded', async () => {
+  test('an undo does not restore a recipe that has since been excluded', async () => {
     await chooseMeal(ALMOND_CHOICE);
     const snapshot = await chooseMeal(NUT_FREE_CHOICE);
     await savePreferences(NO_TREE_NUTS);

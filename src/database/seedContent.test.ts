@@ -88,11 +88,11 @@ describe.each([
   ['retires', CONTENT_WITH_RETIRED_RECIPE],
   ['omits', CONTENT_WITHOUT_RECIPE],
 ])('an update that %s a recipe', (_change, nextContent) => {
-  it('hides it from the library', async () => {
+  test('hides it from the library', async () => {
     expect(await selectRecipes(await createUpdatedDatabase(nextContent))).toHaveLength(195);
   });
 
-  it('keeps the title of its logged meal', async () => {
+  test('keeps the title of its logged meal', async () => {
     const database = await createUpdatedDatabase(nextContent);
 
     const [meal] = await selectLoggedMeals(database, 'cleanse-1', DATE);
@@ -100,7 +100,7 @@ describe.each([
     expect(meal?.recipe?.title).toBe('Rainbow crunch salad');
   });
 
-  it('keeps its ingredients', async () => {
+  test('keeps its ingredients', async () => {
     const currentRecipe = await selectRecipe(await createTestDatabase(), RETIRED_ID);
 
     const retiredRecipe = await selectRecipe(await createUpdatedDatabase(nextContent), RETIRED_ID);
@@ -110,19 +110,19 @@ describe.each([
 });
 
 describe('a fresh install with a retired recipe', () => {
-  it('hides it from the library', async () => {
+  test('hides it from the library', async () => {
     const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
 
     expect(await selectRecipes(database)).toHaveLength(195);
   });
 
-  it('stores its ingredients', async () => {
+  test('stores its ingredients', async () => {
     const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
 
     expect((await selectRecipe(database, RETIRED_ID))?.ingredients).toHaveLength(13);
   });
 
-  it('restores a backup with a meal that names it', async () => {
+  test('restores a backup with a meal that names it', async () => {
     const database = await createFreshDatabase(CONTENT_WITH_RETIRED_RECIPE);
     const changes = { id: 'retired-meal', recipe_id: RETIRED_ID, free_text: null };
 

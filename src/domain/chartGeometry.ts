@@ -5,7 +5,7 @@ export interface Coordinate {
   y: number;
 }
 
-export interface ValueAxis extends NumberRange {
+interface ValueAxis extends NumberRange {
   /** Ascending, from `min` to `max`. */
   ticks: number[];
 }

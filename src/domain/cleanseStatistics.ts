@@ -21,9 +21,9 @@ export interface CleanseStatistics {
   weightChangeKg: number | null;
 }
 
-export type DailyMeasure = 'eatenMealCount' | 'glassCount' | 'workoutMinutes';
+type DailyMeasure = 'eatenMealCount' | 'glassCount' | 'workoutMinutes';
 
-export function getTotal(days: readonly DayStatistics[], measure: DailyMeasure): number {
+export function sumDailyMeasure(days: readonly DayStatistics[], measure: DailyMeasure): number {
   return sumValues(days.map((day) => day[measure]));
 }
 
@@ -33,7 +33,7 @@ export function getDailyAverage(
   measure: DailyMeasure,
   elapsedDayCount: number,
 ): number | null {
-  return elapsedDayCount === 0 ? null : getTotal(days, measure) / elapsedDayCount;
+  return elapsedDayCount === 0 ? null : sumDailyMeasure(days, measure) / elapsedDayCount;
 }
 
 export function getAverageEnergyLevel(checkIns: readonly CheckIn[]): number | null {

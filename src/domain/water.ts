@@ -13,7 +13,7 @@ const GLASS_SIZES = {
   standard: { amount: 8, unit: 'fl oz' },
 } as const;
 
-export interface WaterVolume {
+interface WaterVolume {
   amount: number;
   unit: 'ml' | 'fl oz';
 }

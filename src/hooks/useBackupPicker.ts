@@ -12,7 +12,7 @@ import { useServices } from './useServices';
 
 export type { RestorePreview };
 
-export interface BackupPicker {
+interface BackupPicker {
   /** The result for the last picked file, until it is dismissed. */
   preview: RestorePreview | null;
   isPending: boolean;
@@ -21,7 +21,7 @@ export interface BackupPicker {
 }
 
 /** Returns null when the picker is cancelled. */
-async function pickAndPreview(
+async function pickAndPreviewBackup(
   fileTransfer: FileTransfer,
   reader: SqlReader,
 ): Promise<RestorePreview | null> {
@@ -47,7 +47,7 @@ export function useBackupPicker(): BackupPicker {
   const pickBackup = useExclusiveAction(async () => {
     dismissErrorSnackbar();
     setIsPending(true);
-    const newPreview = await pickAndPreview(fileTransfer, database).catch(refuseAsUnreadable);
+    const newPreview = await pickAndPreviewBackup(fileTransfer, database).catch(refuseAsUnreadable);
     setIsPending(false);
     if (newPreview) setPreview(newPreview);
   });

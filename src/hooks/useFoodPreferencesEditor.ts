@@ -20,7 +20,7 @@ export function useFoodPreferencesEditor(): FoodPreferencesEditor | undefined {
   const preferences = pendingPreferences ?? storedPreferences;
   if (!preferences) return undefined;
 
-  async function showAndSave(nextPreferences: FoodPreferences): Promise<void> {
+  async function applyPreferences(nextPreferences: FoodPreferences): Promise<void> {
     setPendingPreferences(nextPreferences);
     await savePreferences(nextPreferences);
     setPendingPreferences((pending) => (pending === nextPreferences ? null : pending));
@@ -28,6 +28,6 @@ export function useFoodPreferencesEditor(): FoodPreferencesEditor | undefined {
 
   return {
     preferences,
-    changePreferences: (changes) => void showAndSave({ ...preferences, ...changes }),
+    changePreferences: (changes) => void applyPreferences({ ...preferences, ...changes }),
   };
 }

@@ -1,4 +1,4 @@
-/** `requestable`: the system can still show its prompt. `denied`: only its settings can grant it. */
+/** `requestable`: the system can still prompt. `denied`: only the system settings can grant it. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 export interface ReminderNotification {

@@ -17,7 +17,7 @@ export interface DateTimeOptions extends Pick<
   title: string;
 }
 
-export type DialogRequest =
+type DialogRequest =
   | { kind: 'confirmation'; options: ConfirmationOptions; resolve: (isConfirmed: boolean) => void }
   | { kind: 'dateTime'; options: DateTimeOptions; resolve: (value: Date | null) => void };
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const SNACKBAR_DURATION_MS = 8000;
+const SNACKBAR_DURATION_MS = 8000;
 
 interface SnackbarContent {
   text: string;

@@ -23,29 +23,29 @@ async function saveNutFreeKitchen(transaction: Transaction): Promise<void> {
 }
 
 describe('Your plan', () => {
-  it('opens on the current week and marks the current day', async () => {
+  test('opens on the current week and marks the current day', async () => {
     await renderApp({ scenario: 'day-9', initialUrl: PLAN_URL });
     expect(screen.getByRole('radio', { name: 'Week 2' })).toBeChecked();
     expect(screen.getByRole('button', { name: /^Day 9 · Today.*Find your protein/ })).toBeVisible();
   });
 
-  it('shows the seven days of a chosen week', async () => {
+  test('shows the seven days of a chosen week', async () => {
     await renderApp({ scenario: 'day-9', initialUrl: PLAN_URL });
     await pressControl('radio', 'Week 4');
     expect(screen.getAllByRole('button', { name: /^Day 2[2-8] · / })).toHaveLength(7);
   });
 
-  it('shows days without dates before a cleanse is started', async () => {
+  test('shows days without dates before a cleanse is started', async () => {
     await renderApp({ scenario: 'not-started', initialUrl: PLAN_URL });
     expect(screen.getByRole('button', { name: /^Day 1, [\d,]+ kcal, Start with/ })).toBeVisible();
   });
 
-  it('summarises the food preferences', async () => {
+  test('summarises the food preferences', async () => {
     await renderApp({ scenario: 'day-9', prepare: saveNutFreeKitchen, initialUrl: PLAN_URL });
     expect(screen.getByText('No tree nuts · blender only · cooking for 2')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['Week 3', '/shopping?week=3'],
     ['Week 1', '/shopping?week=2'],
   ])('on day 9, shops from %s at %s', async (weekLabel, expectedPath) => {
@@ -55,7 +55,7 @@ describe('Your plan', () => {
     expect((screen as RouterScreen).getPathnameWithParams()).toBe(expectedPath);
   });
 
-  it('opens a day from its card', async () => {
+  test('opens a day from its card', async () => {
     await renderApp({ scenario: 'day-9', initialUrl: PLAN_URL });
     await pressButton(/^Day 10 · /);
     expect(screen.getByRole('heading', { name: 'Day 10' })).toBeVisible();

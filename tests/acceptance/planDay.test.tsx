@@ -44,39 +44,39 @@ function selectChoices({ database }: TestApp): Promise<unknown[]> {
 }
 
 describe('a plan day', () => {
-  it('offers twelve alternatives for a meal', async () => {
+  test('offers twelve alternatives for a meal', async () => {
     await openOnDay9('/(today)/plan-day/10');
     await openBreakfastSwap();
     expect(screen.getAllByRole('button', { name: /kcal · \d+ g protein$/ })).toHaveLength(12);
   });
 
-  it('shows a meal that is swapped from search as the user’s choice', async () => {
+  test('shows a meal that is swapped from search as the user’s choice', async () => {
     await openOnDay9('/(today)/plan-day/10');
     await swapBreakfastForJuice();
     expect(screen.getByRole('button', { name: CHOSEN_BREAKFAST })).toBeVisible();
   });
 
-  it('notes when a swap takes the day below the energy minimum', async () => {
+  test('notes when a swap takes the day below the energy minimum', async () => {
     await openOnDay9('/(today)/plan-day/23');
     await swapBreakfastForJuice();
     expect(screen.getByText(/less than 1,600 kcal/)).toBeVisible();
   });
 
-  it('undoes a swap', async () => {
+  test('undoes a swap', async () => {
     const app = await openOnDay9('/(today)/plan-day/10');
     await swapBreakfastForJuice();
     await pressButton('Undo');
     expect(await selectChoices(app)).toEqual([]);
   });
 
-  it('resets a swapped day', async () => {
+  test('resets a swapped day', async () => {
     await openOnDay9('/(today)/plan-day/10');
     await swapBreakfastForJuice();
     await pressButton('Reset this day');
     expect(screen.queryByRole('button', { name: CHOSEN_BREAKFAST })).toBeNull();
   });
 
-  it('hides a conflicting recipe from search, and says so', async () => {
+  test('hides a conflicting recipe from search, and says so', async () => {
     await openOnDay9('/(today)/plan-day/10', { dislikedIngredientIds: ['grapefruit'] });
     await openBreakfastSwap();
     await enterText('Search recipes', 'grapefruit rosemary');
@@ -84,28 +84,28 @@ describe('a plan day', () => {
     expect(screen.queryByText(JUICE_TITLE)).toBeNull();
   });
 
-  it('says so in each slot when nothing fits', async () => {
+  test('says so in each slot when nothing fits', async () => {
     await openOnDay9('/(today)/plan-day/23', {
       dislikedIngredientIds: [...ingredientsById.keys()],
     });
     expect(screen.getAllByText('No recipe fits your preferences')).toHaveLength(4);
   });
 
-  it('is read-only once it has passed', async () => {
+  test('is read-only once it has passed', async () => {
     await openOnDay9('/(today)/plan-day/9');
     await pressButton('Previous day');
     expect(screen.getByText('This day has passed, so its plan stays as it was.')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Swap / })).toBeNull();
   });
 
-  it('does not exist beyond day 28', async () => {
+  test('does not exist beyond day 28', async () => {
     await openOnDay9('/(today)/plan-day/29');
     expect(screen.getByText('There is nothing here')).toBeVisible();
   });
 });
 
 describe('adding a recipe to the plan', () => {
-  it('replaces the chosen meal of the chosen day', async () => {
+  test('replaces the chosen meal of the chosen day', async () => {
     const app = await openOnDay9(JUICE_URL);
     await pressButton('Add to plan');
     await pressControl('radio', 'Week 4');
@@ -117,13 +117,13 @@ describe('adding a recipe to the plan', () => {
     ]);
   });
 
-  it('does not offer a past day', async () => {
+  test('does not offer a past day', async () => {
     await openOnDay9(JUICE_URL);
     await pressButton('Add to plan');
     expect(screen.getByRole('radio', { name: 'Day 8' })).toBeDisabled();
   });
 
-  it('explains and refuses a recipe with an excluded allergen', async () => {
+  test('explains and refuses a recipe with an excluded allergen', async () => {
     await openOnDay9('/(recipes)/recipe/sesame-cucumber-noodles', { allergens: ['sesame'] });
     await pressButton('Add to plan');
     const sheet = within(screen.getByLabelText('Not for your plan'));

@@ -3,7 +3,7 @@ import type { SqliteDriver } from '@/services/sqliteDriver';
 export interface InstrumentedDriver extends SqliteDriver {
   /** Every statement so far, in order. */
   statements: string[];
-  /** Statements for which `shouldFail` returns true throw and do not run. Null ends the failures. */
+  /** A statement that matches `shouldFail` throws and does not run. Null ends the failures. */
   injectFailure: (shouldFail: ((sql: string) => boolean) | null) => void;
 }
 

@@ -7,7 +7,7 @@ const colorArbitrary = fc
   .map((channels) => `#${Buffer.from(channels).toString('hex').toUpperCase()}`);
 
 describe('mixPigments', () => {
-  it('returns the geometric mean of each channel for equal weights', () => {
+  test('returns the geometric mean of each channel for equal weights', () => {
     expect(
       mixPigments([
         { color: '#104090', weight: 1 },
@@ -16,7 +16,7 @@ describe('mixPigments', () => {
     ).toBe('#204030');
   });
 
-  it('ignores a pigment with zero weight', () => {
+  test('ignores a pigment with zero weight', () => {
     expect(
       mixPigments([
         { color: '#C86432', weight: 5 },
@@ -25,7 +25,7 @@ describe('mixPigments', () => {
     ).toBe('#C86432');
   });
 
-  it('returns a single pigment unchanged at any weight', () => {
+  test('returns a single pigment unchanged at any weight', () => {
     fc.assert(
       fc.property(colorArbitrary, fc.integer({ min: 1, max: 5000 }), (color, weight) => {
         expect(mixPigments([{ color, weight }])).toBe(color);
@@ -34,13 +34,13 @@ describe('mixPigments', () => {
     );
   });
 
-  it('throws when the total weight is zero', () => {
+  test('throws when the total weight is zero', () => {
     expect(() => mixPigments([])).toThrow('pigments must have a positive total weight, received 0');
   });
 });
 
 describe('parseColor', () => {
-  it('throws for a colour that is not #RRGGBB', () => {
+  test('throws for a colour that is not #RRGGBB', () => {
     expect(() => parseColor('#FFF')).toThrow('color must be #RRGGBB, received #FFF');
   });
 });

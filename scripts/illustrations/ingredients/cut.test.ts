@@ -1,7 +1,7 @@
 import { parseCut } from './cut';
 
 describe('parseCut', () => {
-  it.each([
+  test.each([
     ['thinly sliced', 'sliced'],
     ['sliced into ribbons', 'ribbon'],
     ['cored and cut into matchsticks', 'shredded'],

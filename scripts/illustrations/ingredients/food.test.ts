@@ -10,31 +10,31 @@ function getChroma(color: string): number {
 }
 
 describe('getPureeColor', () => {
-  it('lets 40 g of beet dominate 180 g of apple', () => {
+  test('lets 40 g of beet dominate 180 g of apple', () => {
     expect(getColorDistance(mixFoods({ beet: 40, apple: 180 }), '#A01850')).toBeLessThan(30);
   });
 
-  it('turns a banana brown with a tablespoon of cacao', () => {
+  test('turns a banana brown with a tablespoon of cacao', () => {
     expect(getColorDistance(mixFoods({ banana: 118, 'cacao-powder': 5 }), '#6E4428')).toBeLessThan(
       30,
     );
   });
 
-  it('turns a banana green with a cup of spinach', () => {
+  test('turns a banana green with a cup of spinach', () => {
     expect(getColorDistance(mixFoods({ banana: 118, spinach: 30 }), '#64AA3C')).toBeLessThan(30);
   });
 
-  it('gives berries with greens a low chroma', () => {
+  test('gives berries with greens a low chroma', () => {
     expect(getChroma(mixFoods({ blueberry: 100, spinach: 30 }))).toBeLessThan(25);
   });
 
-  it('lightens raspberries with hemp seeds', () => {
+  test('lightens raspberries with hemp seeds', () => {
     expect(getLuminance(mixFoods({ raspberry: 120, 'hemp-seed': 40 }))).toBeGreaterThan(
       getLuminance(mixFoods({ raspberry: 120 })),
     );
   });
 
-  it('barely changes a colour with an equal weight of water', () => {
+  test('barely changes a colour with an equal weight of water', () => {
     expect(
       getColorDistance(mixFoods({ carrot: 200, water: 200 }), mixFoods({ carrot: 200 })),
     ).toBeLessThan(10);
@@ -42,11 +42,11 @@ describe('getPureeColor', () => {
 });
 
 describe('createFood', () => {
-  it('uses the green variety when the preparation of grapes says green', () => {
+  test('uses the green variety when the preparation of grapes says green', () => {
     expect(createFood('grape', 100, 'green, seedless').pureeColor).toBe('#C4DA78');
   });
 
-  it('throws for an ingredient without an appearance', () => {
+  test('throws for an ingredient without an appearance', () => {
     expect(() => createFood('durian', 100)).toThrow(
       'APPEARANCES has no entry for ingredientId durian',
     );

@@ -3,13 +3,13 @@ import { recipes } from '@/content/recipes';
 import { PRESENTATIONS } from './index';
 
 describe('PRESENTATIONS', () => {
-  it('has only ids of recipes as keys', () => {
+  test('has only ids of recipes as keys', () => {
     const recipeIds = recipes.map(({ id }) => id);
 
     expect(Object.keys(PRESENTATIONS).filter((id) => !recipeIds.includes(id))).toEqual([]);
   });
 
-  it('names only ingredients that the recipe contains', () => {
+  test('names only ingredients that the recipe contains', () => {
     const unknownIngredients = recipes.flatMap(({ id, ingredients }) => {
       const { mixtureIds = [], preparations = {} } = PRESENTATIONS[id] ?? {};
       return [...mixtureIds, ...Object.keys(preparations)]

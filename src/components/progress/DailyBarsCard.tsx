@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatAverage, PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { SPACING } from '@/constants/tokens';
-import { getDailyAverage, getTotal, type DayStatistics } from '@/domain/cleanseStatistics';
+import { getDailyAverage, sumDailyMeasure, type DayStatistics } from '@/domain/cleanseStatistics';
 
 import { DayBarChart } from '../charts/DayBarChart';
 import { Card } from '../common/Card';
@@ -30,7 +30,7 @@ export function DailyBarsCard({
 }: DailyBarsCardProps): ReactElement {
   const { title, average, amount } = STRINGS[measure];
   const icon = MEASURE_ICONS[measure];
-  const total = getTotal(days, measure);
+  const total = sumDailyMeasure(days, measure);
   if (total === 0) {
     return (
       <Card>

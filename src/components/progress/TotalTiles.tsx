@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
-import { getTotal, type DayStatistics } from '@/domain/cleanseStatistics';
+import { sumDailyMeasure, type DayStatistics } from '@/domain/cleanseStatistics';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 
 import { StatTile } from '../common/StatTile';
@@ -22,13 +22,13 @@ export function TotalTiles({ days, children }: TotalTilesProps): ReactElement {
       <StatTile
         icon="water"
         color="water"
-        value={formatInteger(getTotal(days, 'glassCount'))}
+        value={formatInteger(sumDailyMeasure(days, 'glassCount'))}
         label={PROGRESS_STRINGS.totals.glassCount}
       />
       <StatTile
         icon="walk"
         color="workout"
-        value={formatInteger(getTotal(days, 'workoutMinutes'))}
+        value={formatInteger(sumDailyMeasure(days, 'workoutMinutes'))}
         label={PROGRESS_STRINGS.totals.workoutMinutes}
       />
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SUMMARY_STRINGS, SUMMARY_TITLES } from '@/constants/strings/summary';
 import { SPACING } from '@/constants/tokens';
 import { getCleanseWindow, getLastLoggableDayNumber, getMascotLeafCount } from '@/domain/cleanse';
-import { getTotal, type CleanseStatistics } from '@/domain/cleanseStatistics';
+import { sumDailyMeasure, type CleanseStatistics } from '@/domain/cleanseStatistics';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useRegionFormat } from '@/hooks/useRegionFormat';
 import { useServices } from '@/hooks/useServices';
@@ -31,9 +31,9 @@ export function SummaryHero({ statistics: { cleanse, days } }: SummaryHeroProps)
       SUMMARY_STRINGS.sharedText({
         dateRange,
         elapsedDayCount,
-        eatenMealCount: getTotal(days, 'eatenMealCount'),
-        glassCount: getTotal(days, 'glassCount'),
-        workoutMinutes: getTotal(days, 'workoutMinutes'),
+        eatenMealCount: sumDailyMeasure(days, 'eatenMealCount'),
+        glassCount: sumDailyMeasure(days, 'glassCount'),
+        workoutMinutes: sumDailyMeasure(days, 'workoutMinutes'),
       }),
     ),
   );

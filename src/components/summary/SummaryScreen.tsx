@@ -3,7 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { PROGRESS_STRINGS } from '@/constants/strings/progress';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { isCleanseOpen } from '@/domain/cleanse';
-import { findPreviousCleanse, getTotal, omitEmptyCleanses } from '@/domain/cleanseStatistics';
+import {
+  findPreviousCleanse,
+  sumDailyMeasure,
+  omitEmptyCleanses,
+} from '@/domain/cleanseStatistics';
 import type { LocalDate } from '@/domain/localDate';
 import { useCleanses, useOpenCleanse } from '@/hooks/queries/useCleanses';
 import { useCleanseStatistics } from '@/hooks/queries/useProgress';
@@ -52,7 +56,7 @@ export function SummaryScreen({ cleanseId }: SummaryScreenProps): ReactElement {
           <StatTile
             icon="restaurant"
             color="success"
-            value={formatInteger(getTotal(statistics.days, 'eatenMealCount'))}
+            value={formatInteger(sumDailyMeasure(statistics.days, 'eatenMealCount'))}
             label={PROGRESS_STRINGS.totals.eatenMealCount}
           />
         </TotalTiles>

@@ -31,7 +31,7 @@ function createRecipe(id: string, category: RecipeCategory, tablespoonCount: num
 }
 
 describe('formatRichestRecipes', () => {
-  it('lists the three highest amounts per serving in descending order', () => {
+  test('lists the three highest amounts per serving in descending order', () => {
     const recipes = [
       createRecipe('a', 'salad', 8, 8),
       createRecipe('b', 'soup', 2),
@@ -46,7 +46,7 @@ describe('formatRichestRecipes', () => {
     ]);
   });
 
-  it('excludes juices', () => {
+  test('excludes juices', () => {
     const recipes = [createRecipe('a', 'juice', 9), createRecipe('b', 'soup', 1)];
 
     expect(formatRichestRecipes('ironMg', recipes, ingredientsById)).toBe(
@@ -54,7 +54,7 @@ describe('formatRichestRecipes', () => {
     );
   });
 
-  it('rounds an amount to two significant digits', () => {
+  test('rounds an amount to two significant digits', () => {
     const recipes = [createRecipe('a', 'salad', 100, 3)];
 
     expect(formatRichestRecipes('calciumMg', recipes, ingredientsById)).toContain('about 330 mg');
@@ -62,7 +62,7 @@ describe('formatRichestRecipes', () => {
 });
 
 describe('describeDailyValue', () => {
-  it('groups thousands', () => {
+  test('groups thousands', () => {
     expect(describeDailyValue({ amount: 1300, unit: 'mg' })).toContain('**1,300 mg.**');
   });
 });

@@ -22,11 +22,11 @@ function getLinkTargets(body: string): string[] {
 }
 
 describe('articles', () => {
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(articleIds).toEqual([...new Set(articleIds)]);
   });
 
-  it('has the seven essential topics in order', () => {
+  test('has the seven essential topics in order', () => {
     expect(getSectionArticles('essential').map((article) => article.id)).toEqual([
       'what-the-cleanse-is',
       'who-should-not-start',
@@ -38,15 +38,18 @@ describe('articles', () => {
     ]);
   });
 
-  it.each(['living', 'detox', 'nutrients'] as const)('has at least 12 in section %s', (section) => {
-    expect(getSectionArticles(section).length).toBeGreaterThanOrEqual(12);
-  });
+  test.each(['living', 'detox', 'nutrients'] as const)(
+    'has at least 12 in section %s',
+    (section) => {
+      expect(getSectionArticles(section).length).toBeGreaterThanOrEqual(12);
+    },
+  );
 
-  it.each(Object.values(LINKED_ARTICLE_IDS))('includes the linked article %s', (id) => {
+  test.each(Object.values(LINKED_ARTICLE_IDS))('includes the linked article %s', (id) => {
     expect(articleIds).toContain(id);
   });
 
-  it.each([
+  test.each([
     ['what-the-cleanse-is', 'most demanding cleanse length'],
     ['vitamin-b12', 'supplies no vitamin B12'],
     ['vitamin-d', 'supplies almost no vitamin D'],
@@ -55,7 +58,7 @@ describe('articles', () => {
     expect(getArticleBody(id)).toContain(expectedText);
   });
 
-  it.each([
+  test.each([
     'Pregnant or breastfeeding',
     'Under 18',
     'Underweight',
@@ -74,27 +77,27 @@ describe('articles', () => {
 });
 
 describe.each(articles)('article $id', ({ summary, body }) => {
-  it('has a one-sentence summary', () => {
+  test('has a one-sentence summary', () => {
     expect(summary).toMatch(/^[^.?!]+\.$/);
   });
 
-  it('ends with a Sources list', () => {
+  test('ends with a Sources list', () => {
     expect(body).toMatch(/\n### Sources\n(\n- .+)+$/);
   });
 
-  it('links only to existing articles and recipes', () => {
+  test('links only to existing articles and recipes', () => {
     expect(getLinkTargets(body).filter((target) => !validLinkTargets.has(target))).toEqual([]);
   });
 });
 
 describe.each(getSectionArticles('nutrients'))('nutrient article $id', ({ body }) => {
-  it('gives the role, daily value and best raw sources', () => {
+  test('gives the role, daily value and best raw sources', () => {
     expect(body).toMatch(/^### What it does\n.+### Daily value\n.+\d.+### Best raw sources\n/s);
   });
 });
 
 describe('richest recipes', () => {
-  it.each([
+  test.each([
     'protein',
     'calcium',
     'iron',
@@ -111,7 +114,7 @@ describe('richest recipes', () => {
     expect(getArticleBody(id)?.match(/\(recipe:/g)).toHaveLength(3);
   });
 
-  it.each(['vitamin-b12', 'vitamin-d', 'iodine', 'omega-3'])('links no recipe from %s', (id) => {
+  test.each(['vitamin-b12', 'vitamin-d', 'iodine', 'omega-3'])('links no recipe from %s', (id) => {
     expect(getArticleBody(id)).not.toContain('(recipe:');
   });
 });

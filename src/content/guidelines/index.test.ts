@@ -14,36 +14,36 @@ function findRecipeTitles(text: string): string[] {
 }
 
 describe('guidelineTexts', () => {
-  it('has dayNumber 1 to 28 in order', () => {
+  test('has dayNumber 1 to 28 in order', () => {
     expect(guidelineTexts.map((guideline) => guideline.dayNumber)).toEqual(
       Array.from({ length: 28 }, (_, index) => index + 1),
     );
   });
 
-  it.each(['title', 'summary', 'body'] as const)('has 28 distinct values of %s', (field) => {
+  test.each(['title', 'summary', 'body'] as const)('has 28 distinct values of %s', (field) => {
     expect(new Set(guidelineTexts.map((guideline) => guideline[field])).size).toBe(28);
   });
 
-  it.each(guidelineTexts.slice(25))('covers cooked food on day $dayNumber', ({ body }) => {
+  test.each(guidelineTexts.slice(25))('covers cooked food on day $dayNumber', ({ body }) => {
     expect(body).toMatch(/cooked (meal|dinner)/);
   });
 });
 
 describe.each(guidelineTexts)('guideline of day $dayNumber', ({ title, summary, body }) => {
-  it('has a title of at most 26 characters', () => {
+  test('has a title of at most 26 characters', () => {
     expect(title.length).toBeLessThanOrEqual(26);
   });
 
-  it('has a summary of at most 110 characters', () => {
+  test('has a summary of at most 110 characters', () => {
     expect(summary.length).toBeLessThanOrEqual(110);
   });
 
-  it('has 150 to 250 words, excluding headings', () => {
+  test('has 150 to 250 words, excluding headings', () => {
     expect(countProseWords(body)).toBeGreaterThanOrEqual(150);
     expect(countProseWords(body)).toBeLessThanOrEqual(250);
   });
 
-  it('has the four sections in order', () => {
+  test('has the four sections in order', () => {
     expect(body.match(/^### .*$/gm)).toEqual([
       '### What to eat',
       '### How it may feel',
@@ -52,7 +52,7 @@ describe.each(guidelineTexts)('guideline of day $dayNumber', ({ title, summary, 
     ]);
   });
 
-  it('names no recipe', () => {
+  test('names no recipe', () => {
     expect(findRecipeTitles(`${title}\n${summary}\n${body}`)).toEqual([]);
   });
 });

@@ -12,15 +12,15 @@ const allNames = ingredients.flatMap(({ name, pluralName, aliases }) => [
 ]);
 
 describe('the ingredient catalogue', () => {
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(findDuplicates(ingredients.map(({ id }) => id))).toEqual([]);
   });
 
-  it('maps each name and alias to one ingredient', () => {
+  test('maps each name and alias to one ingredient', () => {
     expect(findDuplicates(allNames.map((name) => name.toLowerCase()))).toEqual([]);
   });
 
-  it('has one unit family for each ingredient', () => {
+  test('has one unit family for each ingredient', () => {
     const invalidIngredients = ingredients.filter(
       ({ gramsPerUnit }) =>
         new Set(UNITS.filter((unit) => gramsPerUnit[unit]).map(getUnitFamily)).size !== 1,
@@ -28,11 +28,11 @@ describe('the ingredient catalogue', () => {
     expect(invalidIngredients).toEqual([]);
   });
 
-  it('has no forbidden food', () => {
+  test('has no forbidden food', () => {
     expect(allNames.join(', ').match(FORBIDDEN_FOOD_PATTERN)).toBeNull();
   });
 
-  it('has every ingredient that a safety rule refers to', () => {
+  test('has every ingredient that a safety rule refers to', () => {
     const referencedIds = [
       ...SPROUT_INGREDIENT_IDS,
       ...Object.values(FOOD_LIMITS).flatMap(({ ingredientIds }) => ingredientIds),
@@ -40,13 +40,13 @@ describe('the ingredient catalogue', () => {
     expect(referencedIds.filter((id) => !ingredientsById.has(id))).toEqual([]);
   });
 
-  it('omits a nutrient that USDA has no value for', () => {
+  test('omits a nutrient that USDA has no value for', () => {
     expect(getIngredient(ingredientsById, 'chia-seed').nutrientsPer100g).not.toHaveProperty(
       'sugarG',
     );
   });
 
-  it.each([
+  test.each([
     ['banana', 'banana'],
     ['kiwi', 'kiwifruit'],
     ['green-apple', 'apple'],

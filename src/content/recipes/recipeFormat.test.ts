@@ -18,53 +18,53 @@ const REGIONAL_ALIAS_PATTERN =
   /\b(rocket|courgettes?|beetroots?|pak choi|(?<!ground )coriander)\b/gi;
 
 describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
-  it('have kebab-case ids', () => {
+  test('have kebab-case ids', () => {
     expect(findInvalidIds(category, ({ id }) => /^[a-z0-9]+(-[a-z0-9]+)*$/.test(id))).toEqual([]);
   });
 
-  it('have ids that no other recipe has', () => {
+  test('have ids that no other recipe has', () => {
     const duplicateIds = findDuplicates(recipes.map(({ id }) => id));
     expect(findInvalidIds(category, ({ id }) => !duplicateIds.includes(id))).toEqual([]);
   });
 
-  it('have titles that no other recipe has', () => {
+  test('have titles that no other recipe has', () => {
     const duplicateTitles = findDuplicates(recipes.map(({ title }) => title.toLowerCase()));
     expect(
       findInvalidIds(category, ({ title }) => !duplicateTitles.includes(title.toLowerCase())),
     ).toEqual([]);
   });
 
-  it('have titles of at most 32 characters', () => {
+  test('have titles of at most 32 characters', () => {
     expect(findInvalidIds(category, ({ title }) => /^.{1,32}$/.test(title))).toEqual([]);
   });
 
-  it('have one-sentence descriptions', () => {
+  test('have one-sentence descriptions', () => {
     expect(findInvalidIds(category, ({ description }) => /^[^.!?]+\.$/.test(description))).toEqual(
       [],
     );
   });
 
-  it('have at least one slot', () => {
+  test('have at least one slot', () => {
     expect(findInvalidIds(category, ({ slots }) => slots.length > 0)).toEqual([]);
   });
 
-  it('have lower-case tags', () => {
+  test('have lower-case tags', () => {
     expect(findInvalidIds(category, ({ tags }) => /^\P{Lu}+$/u.test(tags.join('')))).toEqual([]);
   });
 
-  it.each(['servings', 'prepMinutes'] as const)('have a positive integer as %s', (field) => {
+  test.each(['servings', 'prepMinutes'] as const)('have a positive integer as %s', (field) => {
     expect(
       findInvalidIds(category, (recipe) => Number.isInteger(recipe[field]) && recipe[field] > 0),
     ).toEqual([]);
   });
 
-  it('list each ingredient once', () => {
+  test('list each ingredient once', () => {
     expect(findViolations(category, (recipe) => findDuplicates(getIngredientIds(recipe)))).toEqual(
       [],
     );
   });
 
-  it('use catalogue ingredients in a unit of their family', () => {
+  test('use catalogue ingredients in a unit of their family', () => {
     const violations = findViolations(category, ({ ingredients }) =>
       ingredients
         .filter(({ ingredientId, unit }) => !ingredientsById.get(ingredientId)?.gramsPerUnit[unit])
@@ -73,20 +73,20 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
     expect(violations).toEqual([]);
   });
 
-  it('have amounts that are kitchen fractions', () => {
+  test('have amounts that are kitchen fractions', () => {
     const violations = findViolations(category, ({ ingredients }) =>
       ingredients.filter((line) => !hasKitchenAmount(line)).map(({ ingredientId }) => ingredientId),
     );
     expect(violations).toEqual([]);
   });
 
-  it('have 3 to 7 steps', () => {
+  test('have 3 to 7 steps', () => {
     expect(findInvalidIds(category, ({ steps }) => steps.length >= 3 && steps.length <= 7)).toEqual(
       [],
     );
   });
 
-  it('have every ingredient in the ingredientIds of a step', () => {
+  test('have every ingredient in the ingredientIds of a step', () => {
     const violations = findViolations(category, (recipe) =>
       getIngredientIds(recipe).filter(
         (id) => !recipe.steps.some(({ ingredientIds }) => ingredientIds.includes(id)),
@@ -95,25 +95,25 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
     expect(violations).toEqual([]);
   });
 
-  it('name each of the ingredientIds of a step in its text', () => {
+  test('name each of the ingredientIds of a step in its text', () => {
     expect(findViolations(category, getUnnamedIngredientIds)).toEqual([]);
   });
 
-  it('name no unlisted ingredient in the steps', () => {
+  test('name no unlisted ingredient in the steps', () => {
     expect(findViolations(category, getUnlistedIngredientTerms)).toEqual([]);
   });
 
-  it('use the ingredient list’s name in the steps, not a regional alias', () => {
+  test('use the ingredient list’s name in the steps, not a regional alias', () => {
     expect(
       findViolations(category, (recipe) => getStepText(recipe).match(REGIONAL_ALIAS_PATTERN) ?? []),
     ).toEqual([]);
   });
 
-  it('have no amounts in the steps', () => {
+  test('have no amounts in the steps', () => {
     expect(findViolations(category, (recipe) => findAmounts(getStepText(recipe)))).toEqual([]);
   });
 
-  it('refer only to their own ingredients in steps, preparations and the illustration', () => {
+  test('refer only to their own ingredients in steps, preparations and the illustration', () => {
     const violations = findViolations(category, (recipe) =>
       [
         ...recipe.steps.flatMap(({ ingredientIds }) => ingredientIds),
@@ -125,7 +125,7 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
     expect(violations).toEqual([]);
   });
 
-  it('have an illustration base', () => {
+  test('have an illustration base', () => {
     expect(
       findInvalidIds(category, ({ illustration }) => illustration.baseIngredientIds.length > 0),
     ).toEqual([]);

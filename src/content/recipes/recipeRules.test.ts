@@ -7,7 +7,7 @@ import {
 } from '@tests/content/recipeRules';
 
 describe('getUnnamedIngredientIds', () => {
-  it.each([
+  test.each([
     ['Add the hemp.', 'hemp-seed', []],
     ['Add the jalapenos.', 'jalapeno', []],
     ['Add the cherries.', 'cherry', []],
@@ -22,21 +22,21 @@ describe('getUnnamedIngredientIds', () => {
   });
 });
 
-it('getUnlistedIngredientTerms returns a food that the recipe does not list', () => {
+test('getUnlistedIngredientTerms returns a food that the recipe does not list', () => {
   const recipe = createRecipe({
     steps: [{ text: 'Add the banana, water and lime.', ingredientIds: [] }],
   });
   expect(getUnlistedIngredientTerms(recipe)).toEqual(['lime']);
 });
 
-it('getUnlistedIngredientTerms ignores ordinary words that are part of an alias', () => {
+test('getUnlistedIngredientTerms ignores ordinary words that are part of an alias', () => {
   const recipe = createRecipe({
     steps: [{ text: 'Shape the green paste into rounds.', ingredientIds: [] }],
   });
   expect(getUnlistedIngredientTerms(recipe)).toEqual([]);
 });
 
-it.each([
+test.each([
   ['Blend for 30 to 45 seconds.', []],
   ['Cut into 1 cm dice.', []],
   ['Roll into 12 balls.', ['12']],
@@ -45,6 +45,6 @@ it.each([
   expect(findAmounts(text)).toEqual(expectedAmounts);
 });
 
-it('parseStorageHours ignores the freezer duration', () => {
+test('parseStorageHours ignores the freezer duration', () => {
   expect(parseStorageHours('Keeps 2 days in the fridge. Freeze for 1 month.')).toEqual([48]);
 });

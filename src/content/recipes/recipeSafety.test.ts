@@ -61,31 +61,31 @@ function hasStorageInstruction({ storageNote }: Recipe): boolean {
 }
 
 describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
-  it('stay within the food limits in one serving', () => {
+  test('stay within the food limits in one serving', () => {
     expect(
       findViolations(category, (recipe) => getExceededServingLimitIds(recipe, ingredientsById)),
     ).toEqual([]);
   });
 
-  it('name no forbidden food in the steps', () => {
+  test('name no forbidden food in the steps', () => {
     expect(
       findViolations(category, (recipe) => getStepText(recipe).match(FORBIDDEN_FOOD_PATTERN) ?? []),
     ).toEqual([]);
   });
 
-  it('do not heat, dehydrate or ferment', () => {
+  test('do not heat, dehydrate or ferment', () => {
     expect(
       findViolations(category, (recipe) => getStepText(recipe).match(HEATING_PATTERN) ?? []),
     ).toEqual([]);
   });
 
-  it('make no health claim', () => {
+  test('make no health claim', () => {
     expect(
       findViolations(category, (recipe) => getRecipeText(recipe).match(HEALTH_CLAIM_PATTERN) ?? []),
     ).toEqual([]);
   });
 
-  it('mark sprouts as optional', () => {
+  test('mark sprouts as optional', () => {
     const invalidIds = findInvalidIds(category, ({ ingredients }) =>
       ingredients.every(
         ({ ingredientId, isOptional }) =>
@@ -95,15 +95,15 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
     expect(invalidIds).toEqual([]);
   });
 
-  it('soak chia', () => {
+  test('soak chia', () => {
     expect(findInvalidIds(category, soaksAllChia)).toEqual([]);
   });
 
-  it('have a soak instruction for soaked ingredients', () => {
+  test('have a soak instruction for soaked ingredients', () => {
     expect(findInvalidIds(category, declaresAdvanceSoaking)).toEqual([]);
   });
 
-  it('soak in the fridge', () => {
+  test('soak in the fridge', () => {
     expect(
       findViolations(category, (recipe) =>
         getSoakInstructions(recipe).filter((text) => !FRIDGE_PATTERN.test(text)),
@@ -111,15 +111,15 @@ describe.each(RECIPE_CATEGORIES)('%s recipes', (category) => {
     ).toEqual([]);
   });
 
-  it('core apples before blending', () => {
+  test('core apples before blending', () => {
     expect(findInvalidIds(category, coresBlendedApples)).toEqual([]);
   });
 
-  it('are eaten at once, frozen or refrigerated for a stated time', () => {
+  test('are eaten at once, frozen or refrigerated for a stated time', () => {
     expect(findInvalidIds(category, hasStorageInstruction)).toEqual([]);
   });
 
-  it('are stored no longer than their limit', () => {
+  test('are stored no longer than their limit', () => {
     const violations = findViolations(category, (recipe) =>
       parseStorageHours(recipe.storageNote)
         .filter((hours) => hours > getMaxStorageHours(recipe))

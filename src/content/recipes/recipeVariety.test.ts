@@ -22,11 +22,11 @@ describe.each([
 ] as const)('%s recipes', (category, expectedCount) => {
   const categoryRecipes = getCategoryRecipes(category);
 
-  it(`number ${expectedCount}`, () => {
+  test(`number ${expectedCount}`, () => {
     expect(categoryRecipes.map(({ id }) => id)).toHaveLength(expectedCount);
   });
 
-  it('share at most 70% of their non-staple ingredients', () => {
+  test('share at most 70% of their non-staple ingredients', () => {
     const violations = findViolations(category, (recipe) =>
       categoryRecipes
         .filter((other) => other.id > recipe.id && getSimilarity(recipe, other) > 0.7)
@@ -35,7 +35,7 @@ describe.each([
     expect(violations).toEqual([]);
   });
 
-  it('contain tree nuts or peanuts in at most half of the cases', () => {
+  test('contain tree nuts or peanuts in at most half of the cases', () => {
     const nutRecipeIds = findInvalidIds(category, (recipe) =>
       getRecipeAllergens(recipe, ingredientsById).every(
         (allergen) => allergen !== 'tree_nuts' && allergen !== 'peanuts',
@@ -44,7 +44,7 @@ describe.each([
     expect(nutRecipeIds.length).toBeLessThanOrEqual(expectedCount / 2);
   });
 
-  it('need more than basic equipment in at most 20% of the cases', () => {
+  test('need more than basic equipment in at most 20% of the cases', () => {
     expect(findInvalidIds(category, needsOnlyBasicEquipment).length).toBeLessThanOrEqual(
       expectedCount / 5,
     );
@@ -52,7 +52,7 @@ describe.each([
 });
 
 describe('juice recipes', () => {
-  it.each([
+  test.each([
     ['blender', /blend/i],
     ['strainer', /strain|sieve/i],
   ] as const)('have a method that uses a %s', (equipmentId, pattern) => {
@@ -66,13 +66,13 @@ describe('juice recipes', () => {
 });
 
 describe('the recipe collection', () => {
-  it('takes at most 15 minutes for at least 98 of the 196 recipes', () => {
+  test('takes at most 15 minutes for at least 98 of the 196 recipes', () => {
     expect(recipes.filter(({ prepMinutes }) => prepMinutes <= 15).length).toBeGreaterThanOrEqual(
       98,
     );
   });
 
-  it.each([
+  test.each([
     ['breakfast', 450, 15],
     ['lunch', 450, 15],
     ['dinner', 450, 15],

@@ -9,9 +9,9 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from './backupFile';
 import { parseJsonText, timestampSchema } from './columnSchemas';
 import { validateTable, type KnownIds } from './tableValidation';
 
-export type ContentIds = Omit<KnownIds, 'cleanse'>;
+type ContentIds = Omit<KnownIds, 'cleanse'>;
 
-export type BackupParseResult =
+type BackupParseResult =
   { isValid: true; backup: Backup } | { isValid: false; refusal: BackupRefusal };
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });

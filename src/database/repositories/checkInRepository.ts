@@ -44,6 +44,6 @@ export async function saveCheckIn(
   await upsertCheckIns(transaction, [{ note: storedCheckIn?.note ?? null, ...change }]);
 }
 
-export function deleteCheckIn(transaction: Transaction, date: string): Promise<void> {
+export function deleteCheckIn(transaction: Transaction, date: LocalDate): Promise<void> {
   return transaction.runStatement('DELETE FROM check_in WHERE date = ?', [date]);
 }

@@ -1,7 +1,7 @@
 import { writeWeights } from '@tests/support/progressFixtures';
 import { createTestDatabase } from '@tests/support/testDatabase';
 
-import { getTotal } from '@/domain/cleanseStatistics';
+import { sumDailyMeasure } from '@/domain/cleanseStatistics';
 import { parseLocalDate } from '@/domain/localDate';
 
 import type { Database } from '../database';
@@ -60,7 +60,7 @@ test('a weight before the start is not part of the change', async () => {
 test('the window of an abandoned cleanse ends on the date of abandoning', async () => {
   await abandonCleanse('2027-03-06');
   await executeScript("INSERT INTO water_log VALUES ('2027-03-06', 5), ('2027-03-07', 8)");
-  expect(getTotal((await selectStatistics('first')).days, 'glassCount')).toBe(5);
+  expect(sumDailyMeasure((await selectStatistics('first')).days, 'glassCount')).toBe(5);
 });
 
 describe('after abandoning and restarting on one day', () => {

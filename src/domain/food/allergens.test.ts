@@ -4,7 +4,7 @@ import { createRecipe } from '@tests/content/createRecipe';
 import { getRecipeAllergens } from './allergens';
 
 describe('getRecipeAllergens', () => {
-  it('returns each allergen once, in the order of ALLERGENS', () => {
+  test('returns each allergen once, in the order of ALLERGENS', () => {
     const recipe = createRecipe({
       ingredients: [
         { ingredientId: 'tahini', amount: 1, unit: 'tbsp' },
@@ -15,7 +15,7 @@ describe('getRecipeAllergens', () => {
     expect(getRecipeAllergens(recipe, ingredientsById)).toEqual(['soy', 'sesame']);
   });
 
-  it('includes optional ingredients', () => {
+  test('includes optional ingredients', () => {
     const recipe = createRecipe({
       ingredients: [{ ingredientId: 'oat', amount: 1, unit: 'cup', isOptional: true }],
     });

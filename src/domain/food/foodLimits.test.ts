@@ -17,11 +17,11 @@ describe('food limits', () => {
   });
   const leafAmounts = getLimitedFoodAmounts(leafRecipe, ingredientsById);
 
-  it('combines spinach and chard in grams per serving', () => {
+  test('combines spinach and chard in grams per serving', () => {
     expect(leafAmounts.oxalate_leaves).toBe(48);
   });
 
-  it.each([
+  test.each([
     ['smoothie', ['oxalate_leaves']],
     ['salad', []],
   ] as const)('for 48 g of leaves in a %s reports %j', (category, expectedIds) => {
@@ -30,7 +30,7 @@ describe('food limits', () => {
     );
   });
 
-  it.each([
+  test.each([
     [3, []],
     [4, ['flax']],
   ])('for %d tsp of flaxseed reports %j', (amount, expectedIds) => {
@@ -40,7 +40,7 @@ describe('food limits', () => {
     expect(getExceededServingLimitIds(recipe, ingredientsById)).toEqual(expectedIds);
   });
 
-  it('adds the servings of a day', () => {
+  test('adds the servings of a day', () => {
     expect(getExceededDailyLimitIds([leafAmounts, leafAmounts])).toEqual(['oxalate_leaves']);
   });
 });

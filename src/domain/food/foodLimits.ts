@@ -16,7 +16,7 @@ export const LIMITED_FOOD_IDS = [
 export type LimitedFoodId = (typeof LIMITED_FOOD_IDS)[number];
 export type LimitedFoodAmounts = Record<LimitedFoodId, number>;
 
-export interface FoodLimit {
+interface FoodLimit {
   ingredientIds: string[];
   /** The unit of the maximums, and of this food's value in `LimitedFoodAmounts`. */
   unit: Unit;

@@ -4,25 +4,25 @@ import { createRecipe } from '@tests/content/createRecipe';
 import { getFatEnergyShare, getRecipeNutrition, sumNutrients } from './nutrition';
 
 describe('getRecipeNutrition', () => {
-  it('divides by servings', () => {
+  test('divides by servings', () => {
     expect(
       getRecipeNutrition(createRecipe({ servings: 2 }), ingredientsById).energyKcal,
     ).toBeCloseTo(52.51);
   });
 
-  it('excludes optional ingredients', () => {
+  test('excludes optional ingredients', () => {
     const recipe = createRecipe({
       ingredients: [{ ingredientId: 'almond', amount: 1, unit: 'cup', isOptional: true }],
     });
     expect(getRecipeNutrition(recipe, ingredientsById).energyKcal).toBe(0);
   });
 
-  it('throws for an unknown ingredientId', () => {
+  test('throws for an unknown ingredientId', () => {
     expect(() => getRecipeNutrition(createRecipe(), new Map())).toThrow('received "banana"');
   });
 });
 
-it('sumNutrients adds the values that are present', () => {
+test('sumNutrients adds the values that are present', () => {
   const nutrients = {
     energyKcal: 10,
     proteinG: 1,
@@ -38,7 +38,7 @@ it('sumNutrients adds the values that are present', () => {
   });
 });
 
-it.each([
+test.each([
   [180, 10, 0.5],
   [0, 0, 0],
 ])('getFatEnergyShare for %d kcal and %d g fat is %d', (energyKcal, fatG, expectedShare) => {

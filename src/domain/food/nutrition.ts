@@ -3,7 +3,7 @@ import type { Recipe, RecipeIngredient } from '@/domain/recipe/recipe';
 
 import { getIngredient, type IngredientsById } from './ingredient';
 
-export const NUTRIENT_KEYS = [
+const NUTRIENT_KEYS = [
   'energyKcal',
   'proteinG',
   'fatG',

@@ -4,7 +4,7 @@ import { createRecipe } from '@tests/content/createRecipe';
 import { getRecipeSafetyNoteIds } from './safetyNotes';
 
 describe('getRecipeSafetyNoteIds', () => {
-  it.each([
+  test.each([
     ['banana', 'piece', []],
     ['alfalfa-sprout', 'cup', ['sprouts']],
     ['grapefruit', 'piece', ['grapefruit']],
@@ -21,13 +21,13 @@ describe('getRecipeSafetyNoteIds', () => {
     expect(getRecipeSafetyNoteIds(recipe, ingredientsById)).toEqual(expectedIds);
   });
 
-  it('returns unpasteurised_juice for a juice', () => {
+  test('returns unpasteurised_juice for a juice', () => {
     expect(getRecipeSafetyNoteIds(createRecipe({ category: 'juice' }), ingredientsById)).toEqual([
       'unpasteurised_juice',
     ]);
   });
 
-  it('returns oxalate for a drink with beet', () => {
+  test('returns oxalate for a drink with beet', () => {
     const recipe = createRecipe({
       category: 'smoothie',
       ingredients: [{ ingredientId: 'beet', amount: 0.5, unit: 'piece' }],
@@ -35,7 +35,7 @@ describe('getRecipeSafetyNoteIds', () => {
     expect(getRecipeSafetyNoteIds(recipe, ingredientsById)).toEqual(['oxalate']);
   });
 
-  it('returns refrigerated_soaking for a soak preparation', () => {
+  test('returns refrigerated_soaking for a soak preparation', () => {
     const recipe = createRecipe({
       advancePreparations: [
         { ingredientId: 'almond', method: 'soak', instruction: 'Soak.', leadMinutes: 60 },

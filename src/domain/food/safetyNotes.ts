@@ -6,7 +6,7 @@ import { getServingNutrition } from './nutrition';
 
 export const SPROUT_INGREDIENT_IDS = ['alfalfa-sprout'];
 
-export const SAFETY_NOTE_IDS = [
+const SAFETY_NOTE_IDS = [
   'sprouts',
   'unpasteurised_juice',
   'grapefruit',

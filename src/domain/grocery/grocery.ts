@@ -4,7 +4,7 @@ import { countCodePoints } from '@/domain/text';
 import { collapseWhitespace } from '@/domain/textFolding';
 
 export const MAX_GROCERY_NAME_LENGTH = 60;
-export const MAX_TYPED_QUANTITY_LENGTH = 40;
+const MAX_TYPED_QUANTITY_LENGTH = 40;
 
 export interface GroceryAddition {
   name: string;

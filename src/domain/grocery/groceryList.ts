@@ -3,7 +3,7 @@ import { getQuantityTotal } from '@/domain/quantity/quantityTotal';
 
 import type { GroceryItem } from './grocery';
 
-export interface AisleGroup<Item> {
+interface AisleGroup<Item> {
   aisle: Aisle;
   items: Item[];
 }
@@ -12,7 +12,7 @@ export type GroceryListEntry =
   | { kind: 'aisle'; key: string; aisle: Aisle; remainingCount: number }
   | { kind: 'item'; key: string; item: GroceryItem; isFirst: boolean; isLast: boolean };
 
-export interface GroceryTextLabels {
+interface GroceryTextLabels {
   title: string;
   aisles: Record<Aisle, string>;
 }

@@ -19,7 +19,7 @@ export interface GroceryItemContext {
   createId: () => string;
 }
 
-export interface GroceryReversal {
+interface GroceryReversal {
   updatedItems: GroceryItem[];
   deletedItemIds: string[];
 }

@@ -25,7 +25,7 @@ export interface ShoppingItem extends GroceryAddition {
   isOptional: boolean;
 }
 
-export interface ShoppingListContext {
+interface ShoppingListContext {
   servingIngredients: readonly ServingIngredient[];
   ingredientsById: IngredientsById;
   dislikedIngredientIds: readonly string[];

@@ -4,19 +4,19 @@ import type { PlannedMeal } from '@/domain/plan/plannedMeal';
 import type { LoggedMeal } from './meal';
 import { MEAL_SLOTS, type MealSlot } from './mealSlot';
 
-export type DayMealRow =
+type DayMealRow =
   | { kind: 'logged'; key: string; meal: LoggedMeal }
   | { kind: 'planned'; key: string; meal: PlannedMeal };
 
-export interface DayIntake {
+interface DayIntake {
   totals: NutrientTotals;
   freeTextMealCount: number;
   hasJuice: boolean;
 }
 
 /**
- * A planned meal stays suggested until it is logged. Each other meal in its slot takes the place
- * of one suggestion, so a slot with two planned recipes keeps the second after the first is eaten.
+ * A planned meal stays suggested until it is logged. Each other meal in its slot replaces
+ * one suggestion, so a slot with two planned recipes keeps the second after the first is eaten.
  */
 function getRemainingSuggestions(logged: LoggedMeal[], planned: PlannedMeal[]): PlannedMeal[] {
   const unlogged = planned.filter(

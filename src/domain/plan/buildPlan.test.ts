@@ -51,11 +51,11 @@ function getRecipeIds(plan: readonly PlanMeal[]): (string | null)[] {
 }
 
 describe('buildDefaultPlan', () => {
-  it('is the authored menu for the default preferences', () => {
+  test('is the authored menu for the default preferences', () => {
     expect(buildContentPlan({}).plan).toEqual(AUTHORED_MENU);
   });
 
-  it('never plans a recipe that conflicts with the preferences', () => {
+  test('never plans a recipe that conflicts with the preferences', () => {
     const property = fc.property(preferencesArbitrary, (preferences) => {
       const { plan, catalog } = buildContentPlan(preferences);
       return getMealRecipes(plan, catalog).every((recipe) =>
@@ -65,7 +65,7 @@ describe('buildDefaultPlan', () => {
     expect(() => fc.assert(property, PROPERTY_OPTIONS)).not.toThrow();
   });
 
-  it('keeps the food safety limits for any preferences', () => {
+  test('keeps the food safety limits for any preferences', () => {
     const property = fc.property(preferencesArbitrary, (preferences) =>
       buildContentPlan(preferences).notes.every(
         (notes) => notes.exceededFoodIds.length === 0 && !notes.hasConsecutiveOxalateDrinks,
@@ -74,7 +74,7 @@ describe('buildDefaultPlan', () => {
     expect(() => fc.assert(property, PROPERTY_OPTIONS)).not.toThrow();
   });
 
-  it('fills every day within the energy and protein limits for any allergens and a blender', () => {
+  test('fills every day within the energy and protein limits for any allergens and a blender', () => {
     const property = fc.property(fc.subarray([...ALLERGENS]), (allergens) => {
       const { plan, notes } = buildContentPlan({ allergens, equipmentIds: ['blender'] });
       expect(getRecipeIds(plan)).not.toContain(null);
@@ -83,12 +83,12 @@ describe('buildDefaultPlan', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('does not depend on the order of the catalog', () => {
+  test('does not depend on the order of the catalog', () => {
     const { plan, catalog } = buildContentPlan({ allergens: ['tree_nuts'] });
     expect(buildDefaultPlan(AUTHORED_MENU, new Map([...catalog].reverse()))).toEqual(plan);
   });
 
-  it('leaves a slot empty when no recipe fits', () => {
+  test('leaves a slot empty when no recipe fits', () => {
     const catalog = createCatalog([createPlanRecipe('nuts', { fitsPreferences: false })]);
     const plan = buildDefaultPlan(createPlanDay(1, { lunch: 'nuts' }), catalog);
     expect(getRecipeIds(plan)).toEqual([null]);
@@ -100,22 +100,22 @@ describe('buildDefaultPlan', () => {
       equipmentIds: ['blender'],
     });
 
-    it('fills every slot of all 28 days', () => {
+    test('fills every slot of all 28 days', () => {
       expect(getMealRecipes(plan, catalog)).toHaveLength(AUTHORED_MENU.length);
     });
 
-    it('gives every day 1,600 to 2,200 kcal and at least 50 g protein', () => {
+    test('gives every day 1,600 to 2,200 kcal and at least 50 g protein', () => {
       expect(notes.flatMap(({ missedLimitIds }) => missedLimitIds)).toEqual([]);
     });
 
-    it('repeats no recipe on consecutive days', () => {
+    test('repeats no recipe on consecutive days', () => {
       const repeatedMeals = plan.filter(({ dayNumber, recipeId }) =>
         getRecipeIds(getMealsOfDay(plan, dayNumber + 1)).includes(recipeId),
       );
       expect(repeatedMeals).toEqual([]);
     });
 
-    it('needs no advance preparation for day 1', () => {
+    test('needs no advance preparation for day 1', () => {
       const recipes = getMealRecipes(getMealsOfDay(plan, 1), catalog);
       expect(recipes.flatMap((recipe) => recipe.advancePreparations)).toEqual([]);
     });
@@ -139,19 +139,19 @@ describe('updatePlan', () => {
     return applyMealChoice(day, { dayNumber: 2, position: 1, recipeId });
   }
 
-  it('keeps a conflicting recipe on a past day', () => {
+  test('keeps a conflicting recipe on a past day', () => {
     expect(updateDay(createPlanDay(2, { lunch: 'nuts' }), 3)).toEqual(['nuts']);
   });
 
-  it('takes the current day from the default plan', () => {
+  test('takes the current day from the default plan', () => {
     expect(updateDay(createPlanDay(2, { lunch: 'nuts' }))).toEqual(['default', null]);
   });
 
-  it('keeps a choice that fits and replaces the conflict beside it', () => {
+  test('keeps a choice that fits and replaces the conflict beside it', () => {
     expect(updateDay(chooseDinner('nuts', 'chosen'))).toEqual(['default', 'chosen']);
   });
 
-  it.each(['nuts', 'retired'])('drops the choice "%s", which no longer fits', (recipeId) => {
+  test.each(['nuts', 'retired'])('drops the choice "%s", which no longer fits', (recipeId) => {
     expect(updateDay(chooseDinner('default', recipeId))).toEqual(['default', null]);
   });
 });

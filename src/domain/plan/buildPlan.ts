@@ -21,7 +21,7 @@ function replaceMeals(
   }, plan);
 }
 
-function isDaySatisfactory(meals: readonly PlanMeal[], catalog: PlanCatalog): boolean {
+function meetsEssentialLimits(meals: readonly PlanMeal[], catalog: PlanCatalog): boolean {
   const recipes = getMealRecipes(meals, catalog);
   return recipes.length === meals.length && getMissedEssentialLimitIds(recipes).length === 0;
 }
@@ -37,7 +37,7 @@ function replaceDayConflicts(
   const draft = replaceMeals(plan, conflicts, catalog);
   // In the first pass, a conflict that is not yet replaced stands in for its replacement. A second
   // pass corrects the choices that relied on it.
-  return isDaySatisfactory(getMealsOfDay(draft, dayNumber), catalog)
+  return meetsEssentialLimits(getMealsOfDay(draft, dayNumber), catalog)
     ? draft
     : replaceMeals(draft, conflicts, catalog);
 }

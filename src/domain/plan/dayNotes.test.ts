@@ -9,7 +9,7 @@ const catalog = createCatalog([
 ]);
 
 describe('getDayNotes', () => {
-  it('is empty for a day within every limit', () => {
+  test('is empty for a day within every limit', () => {
     const plan = createPlanDay(1, { breakfast: 'beet-drink', lunch: 'flax', dinner: 'flax' });
     expect(getDayNotes(plan, 1, catalog)).toEqual({
       missedLimitIds: [],
@@ -18,17 +18,17 @@ describe('getDayNotes', () => {
     });
   });
 
-  it('reports the minimums that an empty slot makes the day miss', () => {
+  test('reports the minimums that an empty slot makes the day miss', () => {
     const plan = createPlanDay(1, { breakfast: null, lunch: 'plain', dinner: 'plain' });
     expect(getDayNotes(plan, 1, catalog).missedLimitIds).toEqual(['minEnergyKcal', 'minProteinG']);
   });
 
-  it('reports three tablespoons of flax', () => {
+  test('reports three tablespoons of flax', () => {
     const plan = createPlanDay(1, { breakfast: 'flax', lunch: 'flax', dinner: 'flax' });
     expect(getDayNotes(plan, 1, catalog).exceededFoodIds).toEqual(['flax']);
   });
 
-  it.each([1, 2])('reports high-oxalate drinks of days 1 and 2 on day %i', (dayNumber) => {
+  test.each([1, 2])('reports high-oxalate drinks of days 1 and 2 on day %i', (dayNumber) => {
     const plan = [
       ...createPlanDay(1, { snack: 'beet-drink' }),
       ...createPlanDay(2, { snack: 'beet-drink' }),

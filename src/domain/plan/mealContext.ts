@@ -4,7 +4,7 @@ import type { MealSlot } from '@/domain/meal/mealSlot';
 import { findMealRecipe, type PlanCatalog, type PlanRecipe } from './planCatalog';
 import { isSamePlanMeal, type PlanMeal } from './planMeal';
 
-/** What surrounds one meal in a plan. No field but `replacedRecipe` includes the meal itself. */
+/** A plan relative to one of its meals. No field but `replacedRecipe` includes the meal itself. */
 export interface MealContext {
   slot: MealSlot;
   replacedRecipe: PlanRecipe | undefined;

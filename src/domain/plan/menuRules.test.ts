@@ -12,12 +12,12 @@ const BOUNDARY_NUTRITION = {
 };
 
 describe('getDayDeviations', () => {
-  it('is 0 for a day that is exactly on its limits', () => {
+  test('is 0 for a day that is exactly on its limits', () => {
     const recipe = createPlanRecipe('day', { nutrition: BOUNDARY_NUTRITION, prepMinutes: 60 });
     expect(Math.max(...Object.values(getDayDeviations([recipe])))).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['minEnergyKcal', { energyKcal: 800 }],
     ['maxEnergyKcal', { energyKcal: 3300 }],
     ['minProteinG', { proteinG: 25 }],
@@ -30,7 +30,7 @@ describe('getDayDeviations', () => {
     expect(getDayDeviations([createPlanRecipe('day', { nutrition })])[limitId]).toBeCloseTo(0.5);
   });
 
-  it('is 0.5 for 90 minutes of preparation', () => {
+  test('is 0.5 for 90 minutes of preparation', () => {
     expect(getDayDeviations([createPlanRecipe('day', { prepMinutes: 90 })]).maxPrepMinutes).toBe(
       0.5,
     );
@@ -40,12 +40,12 @@ describe('getDayDeviations', () => {
 describe('getMissedEssentialLimitIds', () => {
   const juice = createPlanRecipe('juice', { category: 'juice', nutrition: { energyKcal: 200 } });
 
-  it('does not count a juice toward the minimums', () => {
+  test('does not count a juice toward the minimums', () => {
     const meals = createPlanRecipe('meals', { nutrition: { energyKcal: 1500, proteinG: 40 } });
     expect(getMissedEssentialLimitIds([meals, juice])).toEqual(['minEnergyKcal', 'minProteinG']);
   });
 
-  it('counts a juice toward the maximum', () => {
+  test('counts a juice toward the maximum', () => {
     const meals = createPlanRecipe('meals', { nutrition: { energyKcal: 2100, proteinG: 60 } });
     expect(getMissedEssentialLimitIds([meals, juice])).toEqual(['maxEnergyKcal']);
   });

@@ -12,7 +12,7 @@ export interface PlanMeal {
   isUserChoice: boolean;
 }
 
-export type PlanMealAddress = Pick<PlanMeal, 'dayNumber' | 'position'>;
+type PlanMealAddress = Pick<PlanMeal, 'dayNumber' | 'position'>;
 
 export function isSamePlanMeal(first: PlanMealAddress, second: PlanMealAddress): boolean {
   return first.dayNumber === second.dayNumber && first.position === second.position;

@@ -27,11 +27,11 @@ function rankIds(candidates: PlanRecipe[], otherDays: PlanMeal[] = [], currentDa
 }
 
 describe('rankAlternatives', () => {
-  it('omits the recipes that the day already has', () => {
+  test('omits the recipes that the day already has', () => {
     expect(rankIds([])).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['conflicts with the preferences', { fitsPreferences: false }],
     ['suits another slot', { slots: ['snack' as const] }],
     ['is a high-oxalate drink', { isHighOxalateDrink: true }],
@@ -40,7 +40,7 @@ describe('rankAlternatives', () => {
     expect(rankIds([createPlanRecipe('a', overrides), createPlanRecipe('b')])).toEqual(['b']);
   });
 
-  it.each([
+  test.each([
     ['is further in energy', { nutrition: { energyKcal: 700 } }],
     ['is further in protein', { nutrition: { proteinG: 30 } }],
     ['is in another category', { category: 'soup' as const }],
@@ -50,18 +50,18 @@ describe('rankAlternatives', () => {
     expect(rankIds([createPlanRecipe('a', overrides), createPlanRecipe('b')])).toEqual(['b', 'a']);
   });
 
-  it('ranks a recipe of the previous day below one from earlier in the week', () => {
+  test('ranks a recipe of the previous day below one from earlier in the week', () => {
     const otherDays = [...createPlanDay(1, { lunch: 'b' }), ...createPlanDay(2, { lunch: 'a' })];
     expect(rankIds([createPlanRecipe('a'), createPlanRecipe('b')], otherDays)).toEqual(['b', 'a']);
   });
 
-  it('prefers a repeat to a day below the energy minimum', () => {
+  test('prefers a repeat to a day below the energy minimum', () => {
     const light = createPlanRecipe('a', { nutrition: { energyKcal: 399 } });
     const previousDay = createPlanDay(2, { lunch: 'b' });
     expect(rankIds([light, createPlanRecipe('b')], previousDay)).toEqual(['b', 'a']);
   });
 
-  it.each([
+  test.each([
     [2, ['a', 'b']],
     [3, ['b', 'a']],
   ])('on day %i, ranks a soaked and an unsoaked recipe for day 3 as %j', (currentDay, expected) => {

@@ -103,7 +103,7 @@ function getCandidates(context: MealContext, catalog: PlanCatalog): CostedRecipe
     .sort(compareCosts);
 }
 
-/** The recipes that could take the place of `context.replacedRecipe`, closest fit first. */
+/** The recipes that could replace `context.replacedRecipe`, closest fit first. */
 export function rankAlternatives(context: MealContext, catalog: PlanCatalog): PlanRecipe[] {
   return getCandidates(context, catalog)
     .filter(({ recipe }) => recipe !== context.replacedRecipe)

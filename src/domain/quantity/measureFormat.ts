@@ -20,9 +20,9 @@ export const MIN_CUP_TEASPOONS = convertAmount(1 / 4, 'cup', 'tsp');
 const MAX_PROMOTION_ERROR = 0.05;
 
 const LARGE_METRIC_UNITS = { g: 'kg', ml: 'l' } as const;
-export type MetricUnit = keyof typeof LARGE_METRIC_UNITS;
+type MetricUnit = keyof typeof LARGE_METRIC_UNITS;
 
-function isCloseEnough(roundedValue: number, value: number): boolean {
+function isWithinPromotionError(roundedValue: number, value: number): boolean {
   return Math.abs(roundedValue - value) <= value * MAX_PROMOTION_ERROR;
 }
 
@@ -41,7 +41,7 @@ export function formatSpoons(teaspoons: number, rounding: Rounding): string {
   const roundedTablespoons = roundToStep(tablespoons, 1 / 2, rounding);
   const isTablespoonMeasure =
     teaspoons >= MIN_CUP_TEASPOONS ||
-    (roundedTablespoons >= 1 && isCloseEnough(roundedTablespoons, tablespoons));
+    (roundedTablespoons >= 1 && isWithinPromotionError(roundedTablespoons, tablespoons));
   return isTablespoonMeasure
     ? formatMeasure(roundedTablespoons, 'tbsp')
     : formatMeasure(roundToKitchenFraction(teaspoons, rounding), 'tsp');
@@ -50,7 +50,8 @@ export function formatSpoons(teaspoons: number, rounding: Rounding): string {
 export function formatCupsOrSpoons(teaspoons: number, rounding: Rounding): string {
   const cups = convertAmount(teaspoons, 'tsp', 'cup');
   const roundedCups = roundToKitchenFraction(cups, rounding);
-  const isCupMeasure = cups >= 1 || (roundedCups >= 1 / 4 && isCloseEnough(roundedCups, cups));
+  const isCupMeasure =
+    cups >= 1 || (roundedCups >= 1 / 4 && isWithinPromotionError(roundedCups, cups));
   return isCupMeasure
     ? formatMeasure(roundedCups, 'cup', 'cups')
     : formatSpoons(teaspoons, rounding);
@@ -67,7 +68,7 @@ export function formatOuncesOrPounds(grams: number, rounding: Rounding): string 
   const ounces = grams / GRAMS_PER_OUNCE;
   const pounds = ounces / OUNCES_PER_POUND;
   const roundedPounds = roundToStep(pounds, 1 / 4, rounding);
-  if (pounds >= 2 || (roundedPounds >= 1 && isCloseEnough(roundedPounds, pounds))) {
+  if (pounds >= 2 || (roundedPounds >= 1 && isWithinPromotionError(roundedPounds, pounds))) {
     return formatMeasure(roundedPounds, 'lb');
   }
   return formatMeasure(roundToStep(ounces, ounces < 4 ? 1 / 4 : 1 / 2, rounding), 'oz');

@@ -1,7 +1,7 @@
 import { convertAmount, getIngredientGrams } from './quantity';
 
 describe('convertAmount', () => {
-  it.each([
+  test.each([
     [1, 'cup', 'tbsp', 16],
     [6, 'tsp', 'tbsp', 2],
     [2, 'pinch', 'tsp', 0.125],
@@ -9,7 +9,7 @@ describe('convertAmount', () => {
     expect(convertAmount(amount, fromUnit, toUnit)).toBe(expectedAmount);
   });
 
-  it('throws for units of different families', () => {
+  test('throws for units of different families', () => {
     expect(() => convertAmount(1, 'cup', 'g')).toThrow('must be in one unit family');
   });
 });
@@ -17,11 +17,11 @@ describe('convertAmount', () => {
 describe('getIngredientGrams', () => {
   const banana = { id: 'banana', gramsPerUnit: { piece: 118 } };
 
-  it('multiplies amount by gramsPerUnit', () => {
+  test('multiplies amount by gramsPerUnit', () => {
     expect(getIngredientGrams(banana, 1.5, 'piece')).toBe(177);
   });
 
-  it('throws for a unit that the ingredient lacks', () => {
+  test('throws for a unit that the ingredient lacks', () => {
     expect(() => getIngredientGrams(banana, 1, 'cup')).toThrow('no gramsPerUnit for unit "cup"');
   });
 });

@@ -54,7 +54,7 @@ export interface RecipeIngredient {
   isOptional?: boolean;
 }
 
-export interface RecipeStep {
+interface RecipeStep {
   text: string;
   /** The ingredients that this step adds; cooking mode shows their amounts. */
   ingredientIds: string[];
@@ -67,7 +67,7 @@ export interface AdvancePreparation {
   leadMinutes: number;
 }
 
-export interface RecipeIllustration {
+interface RecipeIllustration {
   form: IllustrationForm;
   /** The ingredients that make the body of the dish: the purée, leaf bed, noodles or wrapper. */
   baseIngredientIds: string[];

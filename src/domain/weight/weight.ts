@@ -24,7 +24,7 @@ export interface WeightEntry {
   note: string | null;
 }
 
-export type WeightInputResult =
+type WeightInputResult =
   | { isValid: true; weightKg: number }
   | { isValid: false; reason: 'notANumber' | 'belowMinimum' | 'aboveMaximum' };
 

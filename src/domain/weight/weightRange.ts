@@ -17,7 +17,7 @@ export interface WeightRangeSelection {
   totalEntryCount: number;
 }
 
-export interface WeightEntryCounts {
+interface WeightEntryCounts {
   windowEntryCount: number;
   totalEntryCount: number;
 }

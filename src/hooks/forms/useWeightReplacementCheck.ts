@@ -24,14 +24,17 @@ export function useWeightReplacementCheck(): ReplacementCheck {
   const { formatDate } = useRegionFormat();
   const reportError = useErrorReporter(COMMON_STRINGS.writeFailed);
 
-  async function confirmReplacement(weight: WeightToSave, units: UnitSystem): Promise<boolean> {
+  async function confirmReplacement(
+    weight: WeightToSave,
+    unitSystem: UnitSystem,
+  ): Promise<boolean> {
     const storedEntry = await findWeightOnDate(weight.date);
     if (!storedEntry || storedEntry.id === weight.id) return true;
     return requestConfirmation(
       WEIGHT_STRINGS.replace(
         formatDate(weight.date, 'dayMonth'),
-        formatWeight(storedEntry.weightKg, units),
-        formatWeight(weight.weightKg, units),
+        formatWeight(storedEntry.weightKg, unitSystem),
+        formatWeight(weight.weightKg, unitSystem),
       ),
     );
   }

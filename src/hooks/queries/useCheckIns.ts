@@ -42,12 +42,10 @@ export function useSaveCheckIn(): Write<CheckInChange> {
 }
 
 export function useDeleteCheckIn(): Write<CheckIn> {
-  const deleteEntry = useUndoableDelete<CheckIn & { id: string }>({
-    deleteEntry: deleteCheckIn,
+  return useUndoableDelete<CheckIn>({
+    deleteEntry: (transaction, { date }) => deleteCheckIn(transaction, date),
     restoreEntry: (transaction, checkIn) => upsertCheckIns(transaction, [checkIn]),
     changedRoots: CHANGED_ROOTS,
     message: CHECK_IN_STRINGS.removed,
   });
-  // The date is the table's primary key.
-  return (checkIn) => deleteEntry({ ...checkIn, id: checkIn.date });
 }

@@ -49,7 +49,7 @@ export function useGroceryListEntries(): GroceryListEntry[] | undefined {
 }
 
 export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {
-  const revert = useWrite<GroceryReceipt>({
+  const revertAddition = useWrite<GroceryReceipt>({
     write: revertGroceryAddition,
     changedRoots: CHANGED_ROOTS,
   });
@@ -57,7 +57,10 @@ export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {
     write: addGroceryItems,
     changedRoots: CHANGED_ROOTS,
     onCommit: (receipt) =>
-      showSnackbar({ text: GROCERY_STRINGS.added(receipt.length), undo: () => revert(receipt) }),
+      showSnackbar({
+        text: GROCERY_STRINGS.added(receipt.length),
+        undo: () => revertAddition(receipt),
+      }),
   });
 }
 
@@ -101,7 +104,7 @@ function useUndoableGroceryDelete<Input = void>(
   deleteItems: (transaction: Transaction, input: Input) => Promise<GroceryItem[]>,
   getMessage: (itemCount: number) => string,
 ): Write<Input> {
-  const restore = useWrite<GroceryItem[]>({
+  const restoreItems = useWrite<GroceryItem[]>({
     write: upsertGroceryItems,
     changedRoots: CHANGED_ROOTS,
   });
@@ -110,7 +113,7 @@ function useUndoableGroceryDelete<Input = void>(
     changedRoots: CHANGED_ROOTS,
     onCommit: (items) => {
       if (items.length === 0) return;
-      showSnackbar({ text: getMessage(items.length), undo: () => restore(items) });
+      showSnackbar({ text: getMessage(items.length), undo: () => restoreItems(items) });
     },
   });
 }

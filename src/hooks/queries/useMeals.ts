@@ -52,7 +52,7 @@ export function useSaveMeal(): Write<MealEntry> {
 
 export function useDeleteMeal(): Write<MealEntry> {
   return useUndoableDelete<MealEntry>({
-    deleteEntry: deleteMealEntry,
+    deleteEntry: (transaction, { id }) => deleteMealEntry(transaction, id),
     restoreEntry: (transaction, entry) => upsertMealEntries(transaction, [entry]),
     changedRoots: CHANGED_ROOTS,
     message: MEAL_STRINGS.deleted,

@@ -5,7 +5,7 @@ import { useCurrentDate } from '@/store/calendarStore';
 
 import { useOpenCleanse } from './useCleanses';
 
-export interface PlanCalendar {
+interface PlanCalendar {
   /** Null for the next cleanse's plan, whose days have no dates yet. */
   cleanseId: string | null;
   /** Earlier days are read-only. */
@@ -15,7 +15,7 @@ export interface PlanCalendar {
   getDayDate: (dayNumber: number) => LocalDate | null;
 }
 
-/** Where the plan that the user can edit stands in time. */
+/** The dates and day numbers of the editable plan: the open cleanse's, or else the next one's. */
 export function usePlanCalendar(): PlanCalendar {
   const cleanse = useOpenCleanse();
   const currentDate = useCurrentDate();

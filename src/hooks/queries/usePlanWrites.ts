@@ -10,8 +10,7 @@ import { showSnackbar } from '@/store/snackbarStore';
 
 import { useWrite, type Write } from './useWrite';
 
-// The evening reminder depends on what tomorrow's meals need.
-const CHANGED_ROOTS = ['plan', 'reminders'] as const;
+const CHANGED_ROOTS = ['plan'] as const;
 
 interface TitledMealChoice extends MealChoice {
   recipeTitle: string;

@@ -38,7 +38,7 @@ export function useSavePreparationCompletion(): Write<PreparationTask> {
   const queryClient = useQueryClient();
   return useWrite<PreparationTask>({
     write: savePreparationCompletion,
-    changedRoots: ['reminders'],
+    changedRoots: [],
     onCommit: () => queryClient.invalidateQueries({ queryKey: PREPARATION_KEY }),
   });
 }

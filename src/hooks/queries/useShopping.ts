@@ -31,7 +31,7 @@ export function useShoppingPlan(cleanseId: string | null): StoredShoppingPlan | 
 
 /** `onAdded` runs after the commit and before the plan is read again. */
 export function useAddPlanToGroceryList(onAdded: () => void): Write<PlanAddition> {
-  const revert = useWrite<PlanAdditionReceipt>({
+  const revertAddition = useWrite<PlanAdditionReceipt>({
     write: revertPlanAddition,
     changedRoots: CHANGED_ROOTS,
   });
@@ -41,7 +41,7 @@ export function useAddPlanToGroceryList(onAdded: () => void): Write<PlanAddition
     onCommit: (receipt) => {
       const itemCount = receipt.groceryReceipt.length;
       const text = itemCount > 0 ? GROCERY_STRINGS.added(itemCount) : SHOPPING_STRINGS.markedAdded;
-      showSnackbar({ text, undo: () => revert(receipt) });
+      showSnackbar({ text, undo: () => revertAddition(receipt) });
       onAdded();
     },
   });

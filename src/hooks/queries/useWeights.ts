@@ -49,8 +49,8 @@ export function useSaveWeight(): Write<WeightEntry> {
 }
 
 export function useDeleteWeight(): Write<WeightEntry> {
-  return useUndoableDelete({
-    deleteEntry: deleteWeightEntry,
+  return useUndoableDelete<WeightEntry>({
+    deleteEntry: (transaction, { id }) => deleteWeightEntry(transaction, id),
     restoreEntry: upsertWeightEntry,
     changedRoots: CHANGED_ROOTS,
     message: WEIGHT_STRINGS.deleted,

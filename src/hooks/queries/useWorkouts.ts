@@ -54,8 +54,8 @@ export function useSaveWorkout(): Write<WorkoutEntry> {
 }
 
 export function useDeleteWorkout(): Write<WorkoutEntry> {
-  return useUndoableDelete({
-    deleteEntry: deleteWorkoutEntry,
+  return useUndoableDelete<WorkoutEntry>({
+    deleteEntry: (transaction, { id }) => deleteWorkoutEntry(transaction, id),
     restoreEntry: upsertWorkoutEntry,
     changedRoots: CHANGED_ROOTS,
     message: WORKOUT_STRINGS.deleted,
