@@ -1,5 +1,6 @@
 import type { SqliteDriver } from '@/services/sqliteDriver';
 
+import { observeStatements } from './observeStatements';
 import type { ScenarioName } from './scenarios';
 
 const FAILING_STATEMENT_PATTERNS: Partial<Record<ScenarioName, RegExp>> = {
@@ -16,14 +17,7 @@ export function addScenarioFailures(
   const pattern = scenarioName && FAILING_STATEMENT_PATTERNS[scenarioName];
   if (!pattern) return driver;
 
-  const checkStatement = (sql: string): string => {
+  return observeStatements(driver, (sql) => {
     if (pattern.test(sql)) throw new Error(`scenario ${scenarioName} rejected: ${sql}`);
-    return sql;
-  };
-
-  return {
-    executeScript: async (sql) => driver.executeScript(checkStatement(sql)),
-    runStatement: async (sql, parameters) => driver.runStatement(checkStatement(sql), parameters),
-    selectRows: async (sql, parameters) => driver.selectRows(checkStatement(sql), parameters),
-  };
+  });
 }

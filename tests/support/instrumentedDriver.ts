@@ -1,3 +1,5 @@
+import { observeStatements } from '@dev/observeStatements';
+
 import type { SqliteDriver } from '@/services/sqliteDriver';
 
 export interface InstrumentedDriver extends SqliteDriver {
@@ -11,20 +13,16 @@ export function createInstrumentedDriver(driver: SqliteDriver): InstrumentedDriv
   const statements: string[] = [];
   let failurePredicate: ((sql: string) => boolean) | null = null;
 
-  async function recordStatement<Result>(sql: string, run: () => Promise<Result>): Promise<Result> {
+  function recordStatement(sql: string): void {
     statements.push(sql);
     if (failurePredicate?.(sql)) throw new Error(`injected failure in: ${sql.slice(0, 80)}`);
-    return run();
   }
 
   return {
+    ...observeStatements(driver, recordStatement),
     statements,
     injectFailure(shouldFail) {
       failurePredicate = shouldFail;
     },
-    executeScript: (sql) => recordStatement(sql, () => driver.executeScript(sql)),
-    runStatement: (sql, parameters) =>
-      recordStatement(sql, () => driver.runStatement(sql, parameters)),
-    selectRows: (sql, parameters) => recordStatement(sql, () => driver.selectRows(sql, parameters)),
   };
 }

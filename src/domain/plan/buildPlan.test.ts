@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { ingredientsById } from '@/content/ingredients';
 import { CLEANSE_DAY_NUMBERS } from '@/domain/cleanse';
 import {
   fitsPreferences,
@@ -14,7 +15,6 @@ import {
   createPlanDay,
   createPlanRecipe,
   createPreferences,
-  INGREDIENTS_BY_ID,
 } from '@tests/support/planFixtures';
 
 import { buildDefaultPlan, updatePlan } from './buildPlan';
@@ -26,7 +26,7 @@ const PROPERTY_OPTIONS = { seed: 28, numRuns: 60 };
 
 const preferencesArbitrary = fc.record({
   allergens: fc.subarray([...ALLERGENS]),
-  dislikedIngredientIds: fc.subarray([...INGREDIENTS_BY_ID.keys()], { maxLength: 12 }),
+  dislikedIngredientIds: fc.subarray([...ingredientsById.keys()], { maxLength: 12 }),
   equipmentIds: fc.subarray([...OWNABLE_EQUIPMENT_IDS]),
 });
 
@@ -59,7 +59,7 @@ describe('buildDefaultPlan', () => {
     const property = fc.property(preferencesArbitrary, (preferences) => {
       const { plan, catalog } = buildContentPlan(preferences);
       return getMealRecipes(plan, catalog).every((recipe) =>
-        fitsPreferences(recipe, createPreferences(preferences), INGREDIENTS_BY_ID),
+        fitsPreferences(recipe, createPreferences(preferences), ingredientsById),
       );
     });
     expect(() => fc.assert(property, PROPERTY_OPTIONS)).not.toThrow();
