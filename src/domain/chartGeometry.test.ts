@@ -11,14 +11,23 @@ describe('createValueAxis', () => {
     expect(createValueAxis(values).ticks).toEqual(expectedTicks);
   });
 
-  test('contains every value within three to five ticks', () => {
-    const weights = fc.array(fc.double({ min: 19.9, max: 662, noNaN: true }), { minLength: 1 });
+  const weights = fc.array(fc.double({ min: 19.9, max: 662, noNaN: true }), { minLength: 1 });
+
+  test('contains every value', () => {
     fc.assert(
       fc.property(weights, (values) => {
-        const { min, max, ticks } = createValueAxis(values);
+        const { min, max } = createValueAxis(values);
         expect(min).toBeLessThanOrEqual(Math.min(...values));
         expect(max).toBeGreaterThanOrEqual(Math.max(...values));
-        expect([3, 4, 5]).toContain(ticks.length);
+      }),
+      { seed: 28 },
+    );
+  });
+
+  test('has three to five ticks', () => {
+    fc.assert(
+      fc.property(weights, (values) => {
+        expect([3, 4, 5]).toContain(createValueAxis(values).ticks.length);
       }),
       { seed: 28 },
     );
