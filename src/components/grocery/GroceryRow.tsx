@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
@@ -26,7 +26,8 @@ interface GroceryRowProps {
   onEdit: (item: GroceryItem) => void;
 }
 
-export function GroceryRow({
+/** Memoised because FlashList renders every cell again whenever `renderItem` changes. */
+export const GroceryRow = memo(function GroceryRow({
   item,
   recipeTitles,
   isFirst,
@@ -84,7 +85,7 @@ export function GroceryRow({
       </SwipeToDelete>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
