@@ -7,7 +7,7 @@ import { getDailyAverage, sumDailyMeasure, type DayStatistics } from '@/domain/c
 
 import { DayBarChart } from '../charts/DayBarChart';
 import { Card } from '../common/Card';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../common/CardHeading';
 
 interface DailyBarsCardProps {
   days: readonly DayStatistics[];

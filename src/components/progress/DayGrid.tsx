@@ -21,7 +21,7 @@ import { useCurrentDate } from '@/store/calendarStore';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../common/CardHeading';
 
 interface DayGridProps {
   statistics: CleanseStatistics;

@@ -12,7 +12,7 @@ import { CleansePickerSheet } from './CleansePickerSheet';
 import { CleanseSection } from './CleanseSection';
 import { NewWeightSheet } from './NewWeightSheet';
 import { ProgressHeader } from './ProgressHeader';
-import { PromptCard } from './PromptCard';
+import { PromptCard } from '../common/PromptCard';
 import { WeighInSection } from './WeighInSection';
 import { WeightGraphCard } from './WeightGraphCard';
 

@@ -10,7 +10,7 @@ import { useUnitSystem } from '@/hooks/queries/useSettings';
 import { useWeighInLabels } from '@/hooks/useWeighInLabels';
 
 import { AppText } from '../common/AppText';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../common/CardHeading';
 
 interface WeightReadoutProps {
   sample: WeightSample | undefined;

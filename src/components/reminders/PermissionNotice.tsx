@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { REMINDER_STRINGS } from '@/constants/strings/reminders';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { PromptCard } from '../progress/PromptCard';
+import { PromptCard } from '../common/PromptCard';
 
 interface PermissionNoticeProps {
   permission: 'requestable' | 'denied';

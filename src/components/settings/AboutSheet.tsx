@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
 import { Sheet } from '../overlays/Sheet';
-import { CardHeading } from '../progress/CardHeading';
+import { CardHeading } from '../common/CardHeading';
 
 interface AboutSheetProps {
   onClose: () => void;

@@ -13,7 +13,7 @@ import type { LocalDate } from '@/domain/localDate';
 import { DayBarChart } from '../charts/DayBarChart';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/RowGroup';
-import { CardHeading } from '../progress/CardHeading';
+import { CardHeading } from '../common/CardHeading';
 import { CheckInNoteRow } from './CheckInNoteRow';
 
 interface CheckInsCardProps {

@@ -13,7 +13,7 @@ import { useCurrentDate } from '@/store/calendarStore';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { CardHeading } from '../progress/CardHeading';
+import { CardHeading } from '../common/CardHeading';
 import { formatSummaryFigures } from './formatSummaryFigures';
 
 interface ComparisonCardProps {

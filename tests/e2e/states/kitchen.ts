@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { fillField, getControl, tapButton, tapTab } from '../support/preview';
-import type { ScreenState } from '../support/screenState';
+import { scrollToText, type ScreenState } from '../support/screenState';
 
 const PREFERENCES = { scenario: 'day-9', path: '/(today)/food-preferences' } as const;
 const SHOPPING = { scenario: 'day-9', path: '/(today)/shopping' } as const;
@@ -26,10 +26,6 @@ async function addAndReturn(page: Page): Promise<void> {
 
 function waitForList(page: Page): Promise<void> {
   return getControl(page, 'button', /^Add \d+ items/).waitFor();
-}
-
-function scrollToText(page: Page, text: string): Promise<void> {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
 export const KITCHEN_STATES: ScreenState[] = [

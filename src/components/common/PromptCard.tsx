@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
 import { CardHeading } from './CardHeading';
 
 interface PromptCardProps extends Pick<ComponentProps<typeof CardHeading>, 'icon' | 'title'> {

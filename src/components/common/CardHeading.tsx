@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorToken } from '@/constants/tokens';
 
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface CardHeadingProps {
   title: string;
