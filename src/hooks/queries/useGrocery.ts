@@ -1,7 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
-import type { Transaction } from '@/database/database';
+import type { SqlReader, Transaction } from '@/database/database';
 import {
   addGroceryItems,
   deleteAllGroceryItems,
@@ -29,23 +29,21 @@ import { useWrite, type Write } from './useWrite';
 const CHANGED_ROOTS = ['grocery'] as const;
 const ITEMS_QUERY_KEY = createQueryKey('grocery', 'items');
 
-function useItemsQuery<Result>(select?: (items: GroceryItem[]) => Result): Result | undefined {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ITEMS_QUERY_KEY,
-    queryFn: () => selectGroceryItems(database),
-    select,
-  }).data;
+export function getGroceryItemsQuery<Result = GroceryItem[]>(
+  reader: SqlReader,
+  select?: (items: GroceryItem[]) => Result,
+): UseQueryOptions<GroceryItem[], Error, Result> {
+  return { queryKey: ITEMS_QUERY_KEY, queryFn: () => selectGroceryItems(reader), select };
 }
 
 /** Oldest first. */
 export function useGroceryItems(): GroceryItem[] | undefined {
-  return useItemsQuery<GroceryItem[]>();
+  return useQuery(getGroceryItemsQuery(useDatabase())).data;
 }
 
 /** An unchanged entry keeps its identity, so that a tick renders no other cell of the list. */
 export function useGroceryListEntries(): GroceryListEntry[] | undefined {
-  return useItemsQuery(createGroceryListEntries);
+  return useQuery(getGroceryItemsQuery(useDatabase(), createGroceryListEntries)).data;
 }
 
 export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {

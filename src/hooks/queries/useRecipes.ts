@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
+import type { SqlReader } from '@/database/database';
 import {
   selectIngredientsById,
   selectRecipe,
@@ -12,14 +13,17 @@ import type { RecipeTitlesById, StoredRecipe } from '@/domain/recipe/recipeSumma
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';
 
+export function getRecipesQuery(reader: SqlReader): UseQueryOptions<StoredRecipe[]> {
+  return {
+    queryKey: createQueryKey('content', 'recipes'),
+    queryFn: () => selectRecipes(reader),
+    gcTime: Infinity,
+  };
+}
+
 /** Every recipe that is not retired, sorted by title. */
 export function useRecipes(): StoredRecipe[] | undefined {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: createQueryKey('content', 'recipes'),
-    queryFn: () => selectRecipes(database),
-    gcTime: Infinity,
-  }).data;
+  return useQuery(getRecipesQuery(useDatabase())).data;
 }
 
 export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
@@ -30,19 +34,25 @@ export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
   }).data;
 }
 
-export function useRecipeTitles(): RecipeTitlesById | undefined {
-  const database = useDatabase();
-  return useQuery({
+export function getRecipeTitlesQuery(reader: SqlReader): UseQueryOptions<RecipeTitlesById> {
+  return {
     queryKey: createQueryKey('content', 'recipeTitles'),
-    queryFn: () => selectRecipeTitles(database),
-  }).data;
+    queryFn: () => selectRecipeTitles(reader),
+  };
+}
+
+export function useRecipeTitles(): RecipeTitlesById | undefined {
+  return useQuery(getRecipeTitlesQuery(useDatabase())).data;
+}
+
+export function getIngredientsQuery(reader: SqlReader): UseQueryOptions<IngredientsById> {
+  return {
+    queryKey: createQueryKey('content', 'ingredients'),
+    queryFn: () => selectIngredientsById(reader),
+    gcTime: Infinity,
+  };
 }
 
 export function useIngredientsById(): IngredientsById | undefined {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: createQueryKey('content', 'ingredients'),
-    queryFn: () => selectIngredientsById(database),
-    gcTime: Infinity,
-  }).data;
+  return useQuery(getIngredientsQuery(useDatabase())).data;
 }
