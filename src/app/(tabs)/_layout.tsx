@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/layout/TabBar';
 import { TABS } from '@/constants/tabs';
-import { useTabPrefetch } from '@/hooks/queries/useTabPrefetch';
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
 export default function TabsLayout(): ReactElement {
-  useTabPrefetch();
   return (
     <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ routeName }) => (

@@ -1,6 +1,5 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import type { SqlReader } from '@/database/database';
 import { selectCleanses, selectNewestCleanse } from '@/database/repositories/cleanseRepository';
 import { isCleanseOpen, type Cleanse } from '@/domain/cleanse';
 
@@ -20,16 +19,13 @@ export function useNewestCleanse(): Cleanse | null {
   return data ?? null;
 }
 
-export function getCleansesQuery(reader: SqlReader): UseQueryOptions<Cleanse[]> {
-  return {
-    queryKey: createQueryKey('cleanses', 'all'),
-    queryFn: () => selectCleanses(reader),
-  };
-}
-
 /** Newest first. */
 export function useCleanses(): Cleanse[] | undefined {
-  return useQuery(getCleansesQuery(useDatabase())).data;
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('cleanses', 'all'),
+    queryFn: () => selectCleanses(database),
+  }).data;
 }
 
 /** The planned or active cleanse. With none, the plan that is shown is the next cleanse's. */

@@ -1,7 +1,7 @@
-import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { GROCERY_STRINGS } from '@/constants/strings/grocery';
-import type { SqlReader, Transaction } from '@/database/database';
+import type { Transaction } from '@/database/database';
 import {
   addGroceryItems,
   deleteAllGroceryItems,
@@ -29,21 +29,23 @@ import { useWrite, type Write } from './useWrite';
 const CHANGED_ROOTS = ['grocery'] as const;
 const ITEMS_QUERY_KEY = createQueryKey('grocery', 'items');
 
-export function getGroceryItemsQuery<Result = GroceryItem[]>(
-  reader: SqlReader,
-  select?: (items: GroceryItem[]) => Result,
-): UseQueryOptions<GroceryItem[], Error, Result> {
-  return { queryKey: ITEMS_QUERY_KEY, queryFn: () => selectGroceryItems(reader), select };
+function useItemsQuery<Result>(select?: (items: GroceryItem[]) => Result): Result | undefined {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ITEMS_QUERY_KEY,
+    queryFn: () => selectGroceryItems(database),
+    select,
+  }).data;
 }
 
 /** Oldest first. */
 export function useGroceryItems(): GroceryItem[] | undefined {
-  return useQuery(getGroceryItemsQuery(useDatabase())).data;
+  return useItemsQuery<GroceryItem[]>();
 }
 
 /** An unchanged entry keeps its identity, so that a tick renders no other cell of the list. */
 export function useGroceryListEntries(): GroceryListEntry[] | undefined {
-  return useQuery(getGroceryItemsQuery(useDatabase(), createGroceryListEntries)).data;
+  return useItemsQuery(createGroceryListEntries);
 }
 
 export function useAddGroceryItems(): Write<readonly GroceryAddition[]> {

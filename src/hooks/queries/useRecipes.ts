@@ -1,6 +1,5 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import type { SqlReader } from '@/database/database';
 import {
   selectIngredientsById,
   selectRecipe,
@@ -13,17 +12,14 @@ import type { RecipeTitlesById, StoredRecipe } from '@/domain/recipe/recipeSumma
 import { useDatabase } from '../useDatabase';
 import { createQueryKey } from './queryKeys';
 
-export function getRecipesQuery(reader: SqlReader): UseQueryOptions<StoredRecipe[]> {
-  return {
-    queryKey: createQueryKey('content', 'recipes'),
-    queryFn: () => selectRecipes(reader),
-    gcTime: Infinity,
-  };
-}
-
 /** Every recipe that is not retired, sorted by title. */
 export function useRecipes(): StoredRecipe[] | undefined {
-  return useQuery(getRecipesQuery(useDatabase())).data;
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipes'),
+    queryFn: () => selectRecipes(database),
+    gcTime: Infinity,
+  }).data;
 }
 
 export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
@@ -34,25 +30,19 @@ export function useRecipe(recipeId: string): StoredRecipe | null | undefined {
   }).data;
 }
 
-export function getRecipeTitlesQuery(reader: SqlReader): UseQueryOptions<RecipeTitlesById> {
-  return {
-    queryKey: createQueryKey('content', 'recipeTitles'),
-    queryFn: () => selectRecipeTitles(reader),
-  };
-}
-
 export function useRecipeTitles(): RecipeTitlesById | undefined {
-  return useQuery(getRecipeTitlesQuery(useDatabase())).data;
-}
-
-export function getIngredientsQuery(reader: SqlReader): UseQueryOptions<IngredientsById> {
-  return {
-    queryKey: createQueryKey('content', 'ingredients'),
-    queryFn: () => selectIngredientsById(reader),
-    gcTime: Infinity,
-  };
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'recipeTitles'),
+    queryFn: () => selectRecipeTitles(database),
+  }).data;
 }
 
 export function useIngredientsById(): IngredientsById | undefined {
-  return useQuery(getIngredientsQuery(useDatabase())).data;
+  const database = useDatabase();
+  return useQuery({
+    queryKey: createQueryKey('content', 'ingredients'),
+    queryFn: () => selectIngredientsById(database),
+    gcTime: Infinity,
+  }).data;
 }
