@@ -6,26 +6,26 @@ import { waitForStableScreen } from './support/screenState';
 const CONTENT_MODULE_TEXT = 'Ajo blanco with grapes';
 
 /** The browser build keeps a dynamically imported module in a script of its own. */
-function hasLoadedContentModule(page: Page) {
-  return page.evaluate(async (moduleText) => {
-    const urls = Array.from(document.scripts, ({ src }) => src);
-    const responses = await Promise.all(
-      urls.filter((url) => url.endsWith('.js')).map((url) => fetch(url)),
-    );
-    const scripts = await Promise.all(responses.map((response) => response.text()));
-    return scripts.some((script) => script.includes(moduleText));
-  }, CONTENT_MODULE_TEXT);
-}
-
-test('only the first launch loads the content modules', async ({ page }) => {
-  await openPreview(page);
-  await tapButton(page, 'Start cleanse');
-  await expect(getControl(page, 'heading', 'Day 1 of 28')).toBeVisible();
-  expect(await hasLoadedContentModule(page)).toBe(true);
-
-  await page.reload();
+async function loadsContentModule(page: Page, launchApp: () => Promise<unknown>) {
+  const urls: string[] = [];
+  page.on('request', (request) => urls.push(request.url()));
+  await launchApp();
   await expect(getControl(page, 'heading', 'Day 1 of 28')).toBeVisible();
   await waitForStableScreen(page);
 
-  expect(await hasLoadedContentModule(page)).toBe(false);
+  const scriptUrls = urls.filter((url) => /\.(js|bundle)\b/.test(url));
+  const scripts = await Promise.all(
+    scriptUrls.map(async (url) => (await page.request.get(url)).text()),
+  );
+  return scripts.some((script) => script.includes(CONTENT_MODULE_TEXT));
+}
+
+test('only the first launch loads the content modules', async ({ page }) => {
+  const isLoadedOnFirstLaunch = await loadsContentModule(page, async () => {
+    await openPreview(page);
+    await tapButton(page, 'Start cleanse');
+  });
+  const isLoadedOnLaterLaunch = await loadsContentModule(page, () => page.reload());
+
+  expect([isLoadedOnFirstLaunch, isLoadedOnLaterLaunch]).toEqual([true, false]);
 });
