@@ -1,6 +1,3 @@
-import { useMemo } from 'react';
-
-import { fitsPreferences } from '@/domain/food/foodPreferences';
 import type { IngredientsById } from '@/domain/food/ingredient';
 import {
   createRecipeSearchIndex,
@@ -9,8 +6,8 @@ import {
 } from '@/domain/recipe/recipeSearch';
 import type { StoredRecipe } from '@/domain/recipe/recipeSummary';
 
-import { useFoodPreferences } from './queries/useFoodPreferences';
 import { useIngredientsById, useRecipes } from './queries/useRecipes';
+import { useConflictingRecipeIds } from './useConflictingRecipeIds';
 
 interface RecipeSearch {
   /** Every match, including those in `conflictingRecipeIds`. */
@@ -36,15 +33,7 @@ function getSearchIndex(
 export function useRecipeSearch(query: string): RecipeSearch | undefined {
   const recipes = useRecipes();
   const ingredientsById = useIngredientsById();
-  const preferences = useFoodPreferences();
-
-  const conflictingRecipeIds = useMemo(() => {
-    if (!recipes || !ingredientsById || !preferences) return undefined;
-    const conflicting = recipes.filter(
-      (recipe) => !fitsPreferences(recipe, preferences, ingredientsById),
-    );
-    return new Set(conflicting.map(({ id }) => id));
-  }, [recipes, ingredientsById, preferences]);
+  const conflictingRecipeIds = useConflictingRecipeIds();
 
   if (!recipes || !ingredientsById || !conflictingRecipeIds) return undefined;
   const matches =

@@ -6,7 +6,7 @@ import type { MealSlot } from '@/domain/meal/mealSlot';
 import type { RecipeSummary } from '@/domain/recipe/recipeSummary';
 import { useRecentMeals } from '@/hooks/queries/useMeals';
 import { usePlannedMeals } from '@/hooks/queries/usePlannedMeals';
-import { useRecipeSearch } from '@/hooks/useRecipeSearch';
+import { useConflictingRecipeIds } from '@/hooks/useConflictingRecipeIds';
 
 import { MealOptionGroup } from './MealOptionGroup';
 
@@ -32,7 +32,7 @@ export function MealSuggestions({
     meal.slot === slot && meal.recipe ? [{ recipe: meal.recipe, text: '' }] : [],
   );
   const initialFoods = initialRecipe ? [{ recipe: initialRecipe, text: '' }] : [];
-  const conflictingRecipeIds = useRecipeSearch('')?.conflictingRecipeIds;
+  const conflictingRecipeIds = useConflictingRecipeIds();
   const recentMeals = (useRecentMeals(cleanseId) ?? []).filter(
     ({ recipeId }) => conflictingRecipeIds && !conflictingRecipeIds.has(recipeId ?? ''),
   );
